@@ -1,0 +1,4 @@
+export const MAX_JSON_BODY_BYTES = 64 * 1024;
+
+export const MAX_UPLOAD_MEGABYTES = 10;
+export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
