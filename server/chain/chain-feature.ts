@@ -1,0 +1,5 @@
+import type { Feature } from '@server/feature';
+
+export function createChainFeature(_features: Feature[]): Feature {
+  return {};
+}
