@@ -1,0 +1,22 @@
+// Hermes has no Intl.DisplayNames, so the names come from a library.
+import { countries } from 'countries-list';
+
+const NAMES_BY_CODE = new Map(Object.entries(countries).map(([code, { name }]) => [code, name]));
+
+/** `code` is an upper-case ISO 3166-1 alpha-2 code. */
+export type Country = { code: string; name: string };
+
+export function isCountryCode(code: string): boolean {
+  return NAMES_BY_CODE.has(code);
+}
+
+export function getCountryName(code: string): string {
+  return NAMES_BY_CODE.get(code) ?? code;
+}
+
+/** Returns every country, sorted by name. */
+export function listCountries(): Country[] {
+  return Array.from(NAMES_BY_CODE, ([code, name]) => ({ code, name })).sort((left, right) =>
+    left.name.localeCompare(right.name, 'en'),
+  );
+}
