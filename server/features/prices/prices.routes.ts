@@ -1,3 +1,18 @@
+import type { priceRoutes } from '@common/api/prices.api';
 import type { Feature } from '@server/feature';
+import type { RouteHandlers } from '@server/http/route-handlers';
 
-export const pricesFeature: Feature = {};
+import { startFeedAdapter } from './feed/feed-adapter';
+import { getCandleSeries, listPriceTicks, pruneCandles } from './prices.service';
+
+const routes: RouteHandlers<typeof priceRoutes> = {
+  'GET /prices': async (context) => ({ ticks: await listPriceTicks(context) }),
+  'GET /prices/:symbol/candles': (context, { params, query }) =>
+    getCandleSeries(context, params.symbol, query.range),
+};
+
+export const pricesFeature: Feature = {
+  routes,
+  runDueWork: pruneCandles,
+  start: async (context) => startFeedAdapter(context, async () => {}),
+};
