@@ -1,0 +1,44 @@
+import type { Address } from 'viem';
+
+import { getBalance, type UserTransaction } from '@server/ledger/user-transaction';
+
+import { getActionHandler } from './action-outcomes';
+import { listActions } from './actions.repository';
+import { revokeAction } from './actions.service';
+import { getCallFlows, getFlowQuantity } from './call-flows';
+import { findAssetByToken } from './deposit-events';
+import type { ChainHandlers, DirectActionEvent } from './event-types';
+import { closeNotice } from './exit-notices';
+
+async function revokeActionsSpending(transaction: UserTransaction, token: Address): Promise<void> {
+  const { context, db, user } = transaction;
+  for (const { call, referenceId } of await listActions(db, user.id)) {
+    const { outflow } = getCallFlows(context.catalogue, call);
+    if (getFlowQuantity(outflow, token) > 0n) await revokeAction(transaction, referenceId);
+  }
+}
+
+/** Returns the part of `event` that cannot be booked yet, such as units that an open order still holds. */
+export async function bookDirectAction(
+  transaction: UserTransaction,
+  handlers: ChainHandlers,
+  event: DirectActionEvent,
+): Promise<DirectActionEvent | undefined> {
+  const { action, nonce, txHash } = event;
+  await closeNotice(transaction, nonce);
+  if (action.type !== 'Withdraw') {
+    await getActionHandler(handlers, action).onDirectAction?.(transaction, action, txHash);
+    return undefined;
+  }
+
+  const asset = findAssetByToken(transaction.context.catalogue, action.token);
+  if (!asset) return undefined;
+  const { symbol } = asset;
+  const quantity = action.amount + action.fee;
+  const { available, savings } = getBalance(transaction, symbol);
+  if (quantity > available + savings) await revokeActionsSpending(transaction, action.token);
+
+  const exit = { symbol, quantity, to: action.to, txHash };
+  const amount = quantity - (await handlers.transfers.onDirectExit(transaction, exit));
+  return amount > 0n ? { ...event, action: { ...action, amount, fee: 0n } } : undefined;
+}

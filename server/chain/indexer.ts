@@ -1,0 +1,90 @@
+import { getMaximum } from '@common/decimal';
+import { NATIVE_TOKEN_ADDRESS } from '@common/signed-actions';
+import { runTransaction } from '@server/database/client';
+
+import { readBalances } from './account-balances';
+import { listAccounts } from './accounts.repository';
+import { findBlockHash, type ChainContext } from './chain-client';
+import type { Cursor } from './chain.schema';
+import type { IndexedEvent } from './event-types';
+import { findCursor, markEventsRemovedAfter, replaceCursor, saveEvent } from './events.repository';
+import type { BlockRange } from './fetch-logs';
+import { findLogEvents } from './log-events';
+import { findNativeDeposits } from './native-deposits';
+
+async function createFirstCursor({ client, catalogue }: ChainContext): Promise<Cursor> {
+  const chainId = await client.getChainId();
+  if (chainId !== catalogue.network.chainId) {
+    throw new Error(
+      `CHAIN_RPC_URL serves chain ${chainId}, and the catalogue names ${catalogue.network.chainId}`,
+    );
+  }
+  const { number, hash } = await client.getBlock({
+    blockNumber: BigInt(catalogue.contracts.deploymentBlock),
+  });
+  return {
+    chainId,
+    headNumber: number,
+    headHash: hash,
+    confirmedNumber: number,
+    confirmedHash: hash,
+  };
+}
+
+/** Returns the newest block of `cursor` that is still part of the chain. */
+async function findCommonBlock(context: ChainContext, cursor: Cursor): Promise<bigint> {
+  const { headNumber, headHash, confirmedNumber, confirmedHash } = cursor;
+  if ((await findBlockHash(context, headNumber)) === headHash) return headNumber;
+  if ((await findBlockHash(context, confirmedNumber)) === confirmedHash) return confirmedNumber;
+  throw new Error(
+    `Indexing is halted: confirmed block ${confirmedNumber} is no longer ${confirmedHash}`,
+  );
+}
+
+async function scanBlocks(context: ChainContext, range: BlockRange): Promise<IndexedEvent[]> {
+  const accounts = await listAccounts(context.database);
+  if (accounts.length === 0) return [];
+  // Balances come first: a node discards the state of `toBlock` during a long catch-up.
+  const closingBalances = await readBalances(
+    context,
+    NATIVE_TOKEN_ADDRESS,
+    accounts,
+    range.toBlock,
+  );
+  const logEvents = await findLogEvents(context, accounts, range);
+  const scan = { accounts, range, logEvents, closingBalances };
+  return [...logEvents, ...(await findNativeDeposits(context, scan))];
+}
+
+/**
+ * Stores the events of all new blocks, confirmed or not, and moves the cursor past them in the same
+ * transaction. Returns undefined if the node lags behind the cursor or the chain changed during the scan.
+ */
+export async function indexNewBlocks(context: ChainContext): Promise<Cursor | undefined> {
+  const { database, client, catalogue } = context;
+  const cursor = (await findCursor(database)) ?? (await createFirstCursor(context));
+  const { number: headNumber, hash: headHash } = await client.getBlock();
+  if (headHash === cursor.headHash) return cursor;
+  if (headNumber < cursor.headNumber) return undefined;
+
+  const commonNumber = await findCommonBlock(context, cursor);
+  const confirmationDelay = BigInt(catalogue.network.requiredConfirmations - 1);
+  const confirmedNumber = getMaximum(cursor.confirmedNumber, headNumber - confirmationDelay);
+  const [events, confirmedHash] = await Promise.all([
+    scanBlocks(context, { fromBlock: commonNumber + 1n, toBlock: headNumber }),
+    findBlockHash(context, confirmedNumber),
+  ]);
+  if (!confirmedHash || (await findBlockHash(context, headNumber)) !== headHash) return undefined;
+
+  const nextCursor = { ...cursor, headNumber, headHash, confirmedNumber, confirmedHash };
+  return runTransaction(database, async (db) => {
+    if (!(await replaceCursor(db, cursor, nextCursor))) return undefined;
+    if (commonNumber < cursor.headNumber) await markEventsRemovedAfter(db, commonNumber);
+    for (const indexed of events) {
+      // A deposit is shown while it confirms. Everything else waits.
+      const delay = indexed.event.kind === 'deposit' ? 0n : confirmationDelay;
+      await saveEvent(db, { ...indexed, dueBlockNumber: indexed.blockNumber + delay });
+    }
+    return nextCursor;
+  });
+}

@@ -1,0 +1,96 @@
+import { getAddress, isAddressEqual, type Transaction } from 'viem';
+
+import type { Asset } from '@common/api/assets.api';
+import { getMaximum } from '@common/decimal';
+import type { Quantity } from '@common/money';
+import { NATIVE_TOKEN_ADDRESS } from '@common/signed-actions';
+
+import { listNativeBalances, type ChainAccount } from './accounts.repository';
+import type { ChainContext } from './chain-client';
+import { createDepositEvent, findAssetByToken } from './deposit-events';
+import type { IndexedEvent } from './event-types';
+import type { BlockRange } from './fetch-logs';
+
+type MinedTransaction = Transaction<bigint, number, false>;
+
+type Scan = {
+  accounts: ChainAccount[];
+  range: BlockRange;
+  logEvents: IndexedEvent[];
+  /** The native balances at the end of `range`, by user id. */
+  closingBalances: Map<string, Quantity>;
+};
+
+/** Searching whole blocks for a deposit's sender is costly, so it covers only the newest. */
+const SEARCHED_BLOCK_COUNT = 32n;
+/** Sorts a deposit before any log of its block, such as that of an exit which spends it. */
+const BEFORE_ALL_LOGS = -1;
+
+async function fetchRecentTransactions(
+  { client }: ChainContext,
+  { fromBlock, toBlock }: BlockRange,
+): Promise<MinedTransaction[]> {
+  const transactions: MinedTransaction[] = [];
+  const firstBlock = getMaximum(fromBlock, toBlock - SEARCHED_BLOCK_COUNT + 1n);
+  for (let blockNumber = firstBlock; blockNumber <= toBlock; blockNumber++) {
+    const block = await client.getBlock({ blockNumber, includeTransactions: true });
+    transactions.push(...block.transactions.filter((transaction) => transaction.value > 0n));
+  }
+  return transactions;
+}
+
+/** Splits `surplus` into one deposit per direct payment, and one for the rest. */
+async function attributeSurplus(
+  { client }: ChainContext,
+  asset: Asset,
+  { userId, address, surplus }: ChainAccount & { surplus: Quantity },
+  transactions: MinedTransaction[],
+  { toBlock }: BlockRange,
+): Promise<IndexedEvent[]> {
+  const deposits: IndexedEvent[] = [];
+  const position = { userId, logIndex: BEFORE_ALL_LOGS };
+  let remainder = surplus;
+
+  for (const { hash, from, to, value, blockNumber } of transactions) {
+    if (!to || !isAddressEqual(to, address) || value > remainder) continue;
+    if ((await client.getTransactionReceipt({ hash })).status !== 'success') continue;
+    const payment = { key: hash, blockNumber, sender: getAddress(from), txHash: hash };
+    deposits.push(createDepositEvent(asset, { ...position, ...payment, quantity: value }));
+    remainder -= value;
+  }
+  if (remainder > 0n) {
+    // It arrived no later than `toBlock`, so counting confirmations from there is safe.
+    const rest = { key: `block:${toBlock}`, blockNumber: toBlock, sender: null, txHash: null };
+    deposits.push(createDepositEvent(asset, { ...position, ...rest, quantity: remainder }));
+  }
+  return deposits;
+}
+
+/**
+ * Native coin arrives without a log, and without a transaction of its own if a contract sends it. So a
+ * deposit is any balance that the known events do not explain. This needs no trace API and no old state.
+ */
+export async function findNativeDeposits(
+  context: ChainContext,
+  { accounts, range, logEvents, closingBalances }: Scan,
+): Promise<IndexedEvent[]> {
+  const expectedBalances = await listNativeBalances(context.database, range.fromBlock - 1n);
+  for (const { userId, nativeChange } of logEvents) {
+    expectedBalances.set(userId, (expectedBalances.get(userId) ?? 0n) + nativeChange);
+  }
+  const recipients = accounts
+    .map(({ userId, address }) => {
+      const surplus = (closingBalances.get(userId) ?? 0n) - (expectedBalances.get(userId) ?? 0n);
+      return { userId, address, surplus };
+    })
+    .filter((account) => account.surplus > 0n);
+  const asset = findAssetByToken(context.catalogue, NATIVE_TOKEN_ADDRESS);
+  if (!asset || recipients.length === 0) return [];
+
+  const transactions = await fetchRecentTransactions(context, range);
+  const deposits: IndexedEvent[] = [];
+  for (const recipient of recipients) {
+    deposits.push(...(await attributeSurplus(context, asset, recipient, transactions, range)));
+  }
+  return deposits;
+}
