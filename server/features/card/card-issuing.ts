@@ -7,10 +7,7 @@ import { findCard, insertCard, updateCard } from './card.repository';
 
 const MAX_NUMBER_ATTEMPTS = 20;
 
-/** Issues an inactive card to a user whose identity was approved, unless the user has a card. */
-export async function issueCard({ context, db, user, now }: UserTransaction): Promise<void> {
-  if (await findCard(db, user.id)) return;
-
+async function createCard({ context, db, user, now }: UserTransaction): Promise<void> {
   const { settings } = context;
   for (let attempt = 0; attempt < MAX_NUMBER_ATTEMPTS; attempt += 1) {
     const details = generateCardDetails(settings.cardBin, now);
@@ -26,6 +23,16 @@ export async function issueCard({ context, db, user, now }: UserTransaction): Pr
   throw new Error(
     `No unused number on CARD_BIN=${settings.cardBin} in ${MAX_NUMBER_ATTEMPTS} attempts`,
   );
+}
+
+/**
+ * Gives a verified user an inactive card, unless they have an open one. A closed card reopens with
+ * its number, so that late clearings and refunds still find it, and needs its terms signed again.
+ */
+export async function issueCard(transaction: UserTransaction): Promise<void> {
+  const card = await findCard(transaction.db, transaction.user.id);
+  if (!card) await createCard(transaction);
+  else if (card.closedAt) await updateCard(transaction, { closedAt: null, terms: null });
 }
 
 /** A closed card declines every authorization. Clearings and refunds still post. */
