@@ -1,11 +1,11 @@
-import { and, desc, eq, getTableColumns, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, lte, sql } from 'drizzle-orm';
 
 import type { Price } from '@common/money';
 import type { Executor } from '@server/database/client';
 import { bindParameter, definePreparedQuery } from '@server/database/prepared-query';
 
 import { HISTORY_INTERVAL_MINUTES } from './candles';
-import { candles, latestPrices, type Tick } from './prices.schema';
+import { candles, latestPrices, type LatestPrice, type Tick } from './prices.schema';
 
 export type StoredPrice = { price: Price; sourceAt: Date };
 
@@ -43,12 +43,16 @@ const dailyChangesQuery = definePreparedQuery((db) => {
     .prepare('daily_price_changes');
 });
 
+export function listLatestPrices(db: Executor, symbols: string[]): Promise<LatestPrice[]> {
+  return latestPricesQuery(db).execute({ symbols });
+}
+
 /** A symbol that has never had a price, such as cash, is absent from the result. */
 export async function findLatestPrices(
   db: Executor,
   symbols: string[],
 ): Promise<Map<string, StoredPrice>> {
-  const rows = await latestPricesQuery(db).execute({ symbols });
+  const rows = await listLatestPrices(db, symbols);
   return new Map(rows.map(({ symbol, ...storedPrice }) => [symbol, storedPrice]));
 }
 
@@ -75,8 +79,17 @@ export async function saveLatestPrices(db: Executor, sortedTicks: Tick[]): Promi
     .onConflictDoUpdate({
       target: latestPrices.symbol,
       set: { price: sql`excluded.price`, sourceAt: sql`excluded.source_at` },
-      setWhere: sql`excluded.source_at >= ${latestPrices.sourceAt} and excluded is distinct from ${latestPrices}`,
+      setWhere: sql`excluded.source_at > ${latestPrices.sourceAt}
+        or (excluded.source_at = ${latestPrices.sourceAt} and excluded.price <> ${latestPrices.price})`,
     })
     .returning({ symbol: latestPrices.symbol });
   return rows.map((row) => row.symbol);
+}
+
+export async function reviseHistory(db: Executor, symbols: string[]): Promise<void> {
+  if (symbols.length === 0) return;
+  await db
+    .update(latestPrices)
+    .set({ historyRevision: sql`default` })
+    .where(inArray(latestPrices.symbol, symbols));
 }

@@ -1,5 +1,6 @@
 import type { priceRoutes } from '@common/api/prices.api';
 import type { Feature } from '@server/feature';
+import { enqueueRestingOrders } from '@server/features/trading/resting-orders';
 import type { RouteHandlers } from '@server/http/route-handlers';
 
 import { startFeedAdapter } from './feed/feed-adapter';
@@ -14,5 +15,5 @@ const routes: RouteHandlers<typeof priceRoutes> = {
 export const pricesFeature: Feature = {
   routes,
   runDueWork: pruneCandles,
-  start: async (context) => startFeedAdapter(context, async () => {}),
+  start: async (context) => startFeedAdapter(context, enqueueRestingOrders),
 };

@@ -1,4 +1,4 @@
-import { pgTable, primaryKey, smallint, text } from 'drizzle-orm/pg-core';
+import { pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instantColumn, wideIntegerColumn } from '@server/database/columns';
 
@@ -6,6 +6,8 @@ export const latestPrices = pgTable('latest_prices', {
   symbol: text().primaryKey(),
   price: wideIntegerColumn().notNull(),
   sourceAt: instantColumn().notNull(),
+  /** Changes whenever a tick arrives for a candle that ended before `sourceAt`. */
+  historyRevision: uuid().notNull().defaultRandom(),
 });
 
 /** Summarizes the ticks whose source time is in [`startsAt`, `startsAt` + `intervalMinutes`). */
@@ -25,5 +27,6 @@ export const candles = pgTable(
   (table) => [primaryKey({ columns: [table.intervalMinutes, table.symbol, table.startsAt] })],
 );
 
-export type Tick = typeof latestPrices.$inferSelect;
+export type LatestPrice = typeof latestPrices.$inferSelect;
+export type Tick = Omit<LatestPrice, 'historyRevision'>;
 export type Candle = typeof candles.$inferSelect;

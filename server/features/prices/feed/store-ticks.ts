@@ -2,9 +2,14 @@ import { MAX_PRICE_AGE_MS } from '@common/price-freshness';
 import type { Executor } from '@server/database/client';
 import { publishStreamEvent } from '@server/database/stream-events';
 
-import { buildCandles } from '../candles';
+import { buildCandles, getCandleStart, RECENT_INTERVAL_MINUTES } from '../candles';
 import { mergeCandles } from '../candles.repository';
-import { listDailyChanges, saveLatestPrices } from '../prices.repository';
+import {
+  findLatestPrices,
+  listDailyChanges,
+  reviseHistory,
+  saveLatestPrices,
+} from '../prices.repository';
 import type { Tick } from '../prices.schema';
 import { serializePriceTick } from '../prices.service';
 
@@ -23,6 +28,19 @@ async function publishLatestPrices(db: Executor, symbols: string[]): Promise<voi
   }
 }
 
+function listSymbols(ticks: Tick[]): string[] {
+  return [...new Set(ticks.map((tick) => tick.symbol))];
+}
+
+/** Returns the ticks that belong to an earlier candle than their symbol's stored latest price. */
+async function listOutOfOrderTicks(db: Executor, ticks: Tick[]): Promise<Tick[]> {
+  const latestPrices = await findLatestPrices(db, listSymbols(ticks));
+  return ticks.filter(({ symbol, sourceAt }) => {
+    const latest = latestPrices.get(symbol);
+    return latest && sourceAt < getCandleStart(latest.sourceAt, RECENT_INTERVAL_MINUTES);
+  });
+}
+
 /** Stores `ticks`, which are in arrival order, and streams the latest prices that they change. */
 export async function storeTicks(db: Executor, ticks: Tick[], now: Date): Promise<StoreResult> {
   // The sort is stable, so the later arrival stays last between equal source times.
@@ -34,6 +52,7 @@ export async function storeTicks(db: Executor, ticks: Tick[], now: Date): Promis
   );
   const isHistoryRepaired = await mergeCandles(db, buildCandles(lateTicks, now));
   await mergeCandles(db, buildCandles(sortedTicks.slice(lateTicks.length), now));
+  await reviseHistory(db, listSymbols(await listOutOfOrderTicks(db, ticks)));
 
   const changedSymbols = await saveLatestPrices(db, sortedTicks);
   await publishLatestPrices(db, changedSymbols);
