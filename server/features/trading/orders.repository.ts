@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray } from 'drizzle-orm';
 
+import { ApiError } from '@common/api/api-error';
 import type { Executor } from '@server/database/client';
 import { bindParameter, bindRow, definePreparedQuery } from '@server/database/prepared-query';
 
@@ -27,12 +28,9 @@ export async function saveOrder(db: Executor, order: Order): Promise<void> {
   await saveOrderQuery(db).execute(order);
 }
 
-export async function findOrder(
-  db: Executor,
-  userId: string,
-  id: string,
-): Promise<Order | undefined> {
+export async function getOrder(db: Executor, userId: string, id: string): Promise<Order> {
   const [order] = await orderQuery(db).execute({ userId, id });
+  if (!order) throw new ApiError('not_found', 'This order does not exist.');
   return order;
 }
 
