@@ -6,7 +6,7 @@ import { waitUntil } from '@dev/stack/wait-until';
 
 import { createFeedSubscriber, type FeedSubscriber, type FeedTick } from './feed-subscriber';
 
-type HistorySource = (symbols: string[], since: Date) => Iterable<FeedTick>;
+type HistorySource = (since: Date) => Iterable<FeedTick>;
 
 /** The feed's end of the protocol in docs/price-feed.md. */
 export type FeedServer = {
@@ -27,8 +27,7 @@ const MAX_RETAINED_TICKS = 100_000;
 export async function startFeedServer(): Promise<FeedServer> {
   const subscribers = new Map<WebSocket, FeedSubscriber>();
   let retainedTicks: FeedTick[] = [];
-  let listHistory: HistorySource = (_symbols, since) =>
-    retainedTicks.filter((tick) => tick.at >= since);
+  let listHistory: HistorySource = (since) => retainedTicks.filter((tick) => tick.at >= since);
   let isPaused = false;
 
   const server = new WebSocketServer({ host: '127.0.0.1', port: 0 });
@@ -39,7 +38,7 @@ export async function startFeedServer(): Promise<FeedServer> {
       if (isPaused) return;
       const { symbols, since }: { symbols: string[]; since: string } = JSON.parse(String(data));
       const subscriber = createFeedSubscriber(socket, symbols);
-      subscriber.sendTicks(listHistory(symbols, new Date(since)));
+      subscriber.sendTicks(listHistory(new Date(since)));
       subscribers.set(socket, subscriber);
     });
   });
