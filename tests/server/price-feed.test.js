@@ -14,6 +14,7 @@ import { migrateDatabase } from '@server/database/migrate';
 import { STREAM_CHANNEL } from '@server/database/stream-events';
 import { startFeedAdapter } from '@server/features/prices/feed/feed-adapter';
 import { MAX_MESSAGE_BYTES, readTickBatches } from '@server/features/prices/feed/feed-connection';
+import { withFeedLock } from '@server/features/prices/feed/feed-lock';
 import { listPriceTicks } from '@server/features/prices/prices.service';
 import { createLogger } from '@server/logger';
 
@@ -269,6 +270,15 @@ test('ticks that are replayed after a restart publish nothing again', async () =
 
   assert.deepEqual(await listStreamedPrices(), ['100.00']);
   assert.equal((await listStreamMessages('historyRepaired')).length, 1);
+});
+
+test('no other process gets the feed lock while an adapter runs', async (t) => {
+  const { feed } = await startFeedAndAdapter();
+  await feed.waitUntilStored();
+  const work = t.mock.fn(async () => {});
+  await withFeedLock(databaseUrl, work);
+
+  assert.equal(work.mock.callCount(), 0);
 });
 
 test('two processes publish each price once, and the second takes over when the first stops', async () => {

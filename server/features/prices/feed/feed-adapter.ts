@@ -35,12 +35,14 @@ export function startFeedAdapter(context: ServerContext, onPrices: PriceListener
   let attemptCount = 0;
 
   async function storeBatch(session: Executor, ticks: Tick[]): Promise<void> {
-    const { isHistoryRepaired } = await session.transaction(async (db) => {
+    const { changedSymbols, isHistoryRepaired } = await session.transaction(async (db) => {
       const result = await storeTicks(db, ticks, clock.now());
       await onPrices(db, result.changedSymbols);
       return result;
     });
     if (isHistoryRepaired) repairNotifier.scheduleNotification();
+    // A connection that only repeats stored ticks before it fails must keep backing off.
+    if (changedSymbols.length > 0) attemptCount = 0;
   }
 
   async function consumeFeed(session: Executor, lostSignal: AbortSignal): Promise<void> {
@@ -52,10 +54,7 @@ export function startFeedAdapter(context: ServerContext, onPrices: PriceListener
       silenceTimeoutMs: SILENCE_TIMEOUT_MS,
       signal: AbortSignal.any([stopController.signal, lostSignal]),
     });
-    for await (const ticks of batches) {
-      await storeBatch(session, ticks);
-      attemptCount = 0;
-    }
+    for await (const ticks of batches) await storeBatch(session, ticks);
   }
 
   async function runUntilStopped(signal: AbortSignal): Promise<void> {
