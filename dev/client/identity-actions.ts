@@ -2,6 +2,7 @@ import sharp from 'sharp';
 
 import type { SendRequest } from '@/api/backend';
 import type { IdentityCaseSummary } from '@common/api/admin.api';
+import { REQUEST_DELETION_ACTION, type DeletionRequest } from '@common/api/deletion.api';
 import type { IdentityCase, IdentitySubmission, PersonalDetails } from '@common/api/identity.api';
 import { DEV_STAFF_TOKEN } from '@dev/stack/dev-secrets';
 
@@ -56,4 +57,9 @@ export async function verifyIdentity(
 ): Promise<void> {
   await submitIdentity(user);
   await decideIdentity(target, user.profile.id, { approved: true });
+}
+
+export async function requestDeletion(user: ApiUser): Promise<DeletionRequest> {
+  const authorization = await user.signAction(REQUEST_DELETION_ACTION);
+  return user.sendRequest('POST /deletion', { body: { authorization } });
 }

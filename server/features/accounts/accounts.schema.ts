@@ -1,22 +1,35 @@
-import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
+import type { PasskeyItem } from '@common/api/passkeys.api';
 import type { PublicKey } from '@common/signed-actions';
-import { bytesColumn, instantColumn } from '@server/database/columns';
+import { instantColumn } from '@server/database/columns';
 import { userIdColumn } from '@server/database/users.schema';
 
 export const passkeys = pgTable(
   'passkeys',
   {
     id: uuid().primaryKey(),
+    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     userId: userIdColumn(),
-    credentialId: text().notNull().unique(),
-    cosePublicKey: bytesColumn().notNull(),
+    /** Null for a key that was added directly on chain, where only its coordinates appear. */
+    credentialId: text().unique(),
     publicKey: jsonb().$type<PublicKey>().notNull(),
     label: text().notNull(),
     /** The platform backs the passkey up, so it survives the loss of the device. */
     synced: boolean().notNull(),
     /** Only an active passkey signs. The other two states wait for the chain. */
-    status: text().$type<'adding' | 'active' | 'removing'>().notNull(),
+    status: text().$type<PasskeyItem['status']>().notNull(),
+    /** The reference id of the AddPasskey or RemovePasskey action that `status` waits for. */
+    pendingActionId: uuid(),
     createdAt: instantColumn().notNull(),
     lastUsedAt: instantColumn().notNull(),
   },
@@ -51,5 +64,5 @@ export const usedNonces = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.nonce] })],
 );
 
-export type Passkey = typeof passkeys.$inferSelect;
+export type Passkey = Omit<typeof passkeys.$inferSelect, 'sequence'>;
 export type Challenge = typeof challenges.$inferSelect;

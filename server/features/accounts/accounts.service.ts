@@ -51,6 +51,7 @@ export async function registerUser(
     userId: user.id,
     label: 'First passkey',
     status: 'active',
+    pendingActionId: null,
     createdAt: now,
     lastUsedAt: now,
   };

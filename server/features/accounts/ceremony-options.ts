@@ -6,7 +6,7 @@ import { PASSKEY_PROMPT_TIMEOUT_MS } from '@common/passkey-authenticator';
 import type { ServerContext } from '@server/context';
 
 import type { Challenge } from './accounts.schema';
-import { insertChallenge, listActivePasskeys } from './credentials.repository';
+import { insertChallenge, listActiveCredentialIds } from './credentials.repository';
 import { getRelyingPartyId, PASSKEY_ALGORITHM } from './webauthn';
 
 const CHALLENGE_LIFETIME_MINUTES = 5;
@@ -28,7 +28,7 @@ export async function issueCreationOptions(
   purpose: 'register' | 'addPasskey',
   userId: string,
 ): Promise<CreationOptions> {
-  const existingPasskeys = await listActivePasskeys(context.database, userId);
+  const credentialIds = await listActiveCredentialIds(context.database, userId);
   // An account has no user name, so part of its id tells two accounts apart in the passkey chooser.
   const name = `Onefold account ${userId.slice(0, 4).toUpperCase()}`;
   return {
@@ -36,10 +36,7 @@ export async function issueCreationOptions(
     rp: { id: getRelyingPartyId(context.settings), name: 'Onefold' },
     user: { id: Buffer.from(userId).toString('base64url'), name, displayName: name },
     pubKeyCredParams: [{ type: 'public-key', alg: PASSKEY_ALGORITHM }],
-    excludeCredentials: existingPasskeys.map(({ credentialId }) => ({
-      id: credentialId,
-      type: 'public-key',
-    })),
+    excludeCredentials: credentialIds.map((id) => ({ id, type: 'public-key' })),
     authenticatorSelection: {
       residentKey: 'required',
       requireResidentKey: true,

@@ -60,11 +60,19 @@ export async function findActivePasskey(
   return passkey;
 }
 
-export function listActivePasskeys(db: Executor, userId: string): Promise<Passkey[]> {
-  return db
-    .select()
-    .from(passkeys)
-    .where(and(eq(passkeys.userId, userId), isActive));
+export function listPasskeys(db: Executor, userId: string): Promise<Passkey[]> {
+  return db.select().from(passkeys).where(eq(passkeys.userId, userId)).orderBy(passkeys.sequence);
+}
+
+export async function listActiveCredentialIds(db: Executor, userId: string): Promise<string[]> {
+  return (await listPasskeys(db, userId))
+    .filter((passkey) => passkey.status === 'active')
+    .flatMap((passkey) => passkey.credentialId ?? []);
+}
+
+/** The passkey's sessions are deleted with it. */
+export async function deletePasskey(db: Executor, passkeyId: string): Promise<void> {
+  await db.delete(passkeys).where(eq(passkeys.id, passkeyId));
 }
 
 export async function updatePasskey(

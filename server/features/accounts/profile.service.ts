@@ -4,7 +4,7 @@ import { publishAccountChange } from '@server/database/stream-events';
 import { getUser, updateUser } from '@server/database/users.repository';
 import { decryptUserData, encryptUserData } from '@server/encryption';
 
-import { listActivePasskeys } from './credentials.repository';
+import { listActiveCredentialIds } from './credentials.repository';
 import { getRelyingPartyId } from './webauthn';
 
 export async function getProfile(
@@ -12,7 +12,6 @@ export async function getProfile(
   userId: string,
 ): Promise<Profile> {
   const user = await getUser(database, userId);
-  const passkeys = await listActivePasskeys(database, userId);
   return {
     id: user.id,
     email: user.encryptedEmail && decryptUserData(settings, userId, user.encryptedEmail).toString(),
@@ -24,7 +23,7 @@ export async function getProfile(
     wallet: { chainId: catalogue.network.chainId, address: user.address },
     passkeys: {
       rpId: getRelyingPartyId(settings),
-      credentialIds: passkeys.map((passkey) => passkey.credentialId),
+      credentialIds: await listActiveCredentialIds(database, userId),
     },
   };
 }

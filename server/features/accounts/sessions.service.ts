@@ -44,14 +44,12 @@ export async function createSession(
 ): Promise<{ token: string; expiresAt: string }> {
   const token = randomBytes(32).toString('base64url');
   const expiresAt = addHours(now, SESSION_LIFETIME_HOURS);
-  await db
-    .insert(sessions)
-    .values({
-      userId: passkey.userId,
-      passkeyId: passkey.id,
-      tokenHash: hashToken(token),
-      expiresAt,
-    });
+  await db.insert(sessions).values({
+    userId: passkey.userId,
+    passkeyId: passkey.id,
+    tokenHash: hashToken(token),
+    expiresAt,
+  });
   return { token, expiresAt: expiresAt.toISOString() };
 }
 

@@ -3,9 +3,14 @@ import {
   verifyRegistrationResponse,
   type VerifyAuthenticationResponseOpts,
 } from '@simplewebauthn/server';
-import { convertCOSEtoPKCS, cose, decodeClientDataJSON } from '@simplewebauthn/server/helpers';
+import {
+  convertCOSEtoPKCS,
+  cose,
+  decodeClientDataJSON,
+  isoCBOR,
+} from '@simplewebauthn/server/helpers';
 import { ECDH } from 'node:crypto';
-import { bytesToHex } from 'viem';
+import { bytesToHex, hexToBytes } from 'viem';
 
 import { ApiError } from '@common/api/api-error';
 import type { Assertion, Registration } from '@common/api/webauthn';
@@ -14,10 +19,7 @@ import type { Settings } from '@server/settings';
 
 import type { Passkey } from './accounts.schema';
 
-export type VerifiedCredential = Pick<
-  Passkey,
-  'credentialId' | 'cosePublicKey' | 'publicKey' | 'synced'
->;
+type VerifiedCredential = Pick<Passkey, 'credentialId' | 'publicKey' | 'synced'>;
 
 /** The account contract verifies P-256 signatures only. */
 export const PASSKEY_ALGORITHM = cose.COSEALG.ES256;
@@ -54,6 +56,18 @@ function parsePublicKey(cosePublicKey: Uint8Array<ArrayBuffer>): PublicKey {
   return { x: bytesToHex(point.subarray(1, 33)), y: bytesToHex(point.subarray(33)) };
 }
 
+function encodeCosePublicKey({ x, y }: PublicKey): Uint8Array<ArrayBuffer> {
+  return isoCBOR.encode(
+    new Map<number, number | Uint8Array>([
+      [cose.COSEKEYS.kty, cose.COSEKTY.EC2],
+      [cose.COSEKEYS.alg, PASSKEY_ALGORITHM],
+      [cose.COSEKEYS.crv, cose.COSECRV.P256],
+      [cose.COSEKEYS.x, hexToBytes(x)],
+      [cose.COSEKEYS.y, hexToBytes(y)],
+    ]),
+  );
+}
+
 export function readChallenge({ response }: Assertion | Registration): string {
   try {
     return Buffer.from(
@@ -85,7 +99,6 @@ export async function verifyRegistration(
     const { id, publicKey } = registrationInfo.credential;
     return {
       credentialId: id,
-      cosePublicKey: Buffer.from(publicKey),
       publicKey: parsePublicKey(publicKey),
       synced: registrationInfo.credentialBackedUp,
     };
@@ -104,11 +117,7 @@ export async function verifyAssertion(
     ...getExpectations(settings, challenge),
     response: { ...assertion, rawId: assertion.id, type: 'public-key', clientExtensionResults: {} },
     // Synced passkeys keep no counter. Single-use challenges prevent replay instead.
-    credential: {
-      id: passkey.credentialId,
-      publicKey: new Uint8Array(passkey.cosePublicKey),
-      counter: 0,
-    },
+    credential: { id: assertion.id, publicKey: encodeCosePublicKey(passkey.publicKey), counter: 0 },
   }).catch(() => undefined);
   if (!result?.verified) throw createPasskeyError();
   return { synced: result.authenticationInfo.credentialBackedUp };
