@@ -1,4 +1,4 @@
-import { daysInYear, secondsInDay } from 'date-fns/constants';
+import { daysInYear, secondsInDay, secondsInHour, secondsInWeek } from 'date-fns/constants';
 
 import type { AssetKind } from '@common/api/assets.api';
 
@@ -47,6 +47,12 @@ const NOISE_SCALE = 0.8 / Math.sqrt(daysInYear * secondsInDay);
 const SHARED_WEIGHT = 0.6;
 const OWN_WEIGHT = 0.8;
 
+// 13:30 to 21:00 UTC on weekdays covers the NYSE session in summer and in winter.
+const FIRST_MONDAY_OPEN_SECONDS = 4 * secondsInDay + 13.5 * secondsInHour;
+const SESSION_SECONDS = 7.5 * secondsInHour;
+const SESSIONS_PER_WEEK = 5;
+const SESSION_VARIANCE_SHARE = 0.85;
+
 function hashInteger(seed: number, value: number): number {
   let hash = Math.imul(seed ^ value, 0x9e3779b1);
   hash = Math.imul(hash ^ (hash >>> 15), 0x85ebca6b);
@@ -67,29 +73,40 @@ function getValueNoise(seed: number, position: number): number {
 }
 
 /** Layers whose amplitude is the square root of their period add up to a random walk at every zoom. */
-function getRandomWalk(name: string, epochSeconds: number): number {
+function getRandomWalk(name: string, seconds: number): number {
   const nameSeed = hashText(name);
   let sum = 0;
   for (let layer = 1; layer <= LAYER_COUNT; layer += 1) {
     const seed = hashInteger(nameSeed, layer);
     const periodSeconds = 1 << layer;
     const phase = seed / 2 ** 31;
-    sum += Math.sqrt(periodSeconds) * getValueNoise(seed, epochSeconds / periodSeconds + phase);
+    sum += Math.sqrt(periodSeconds) * getValueNoise(seed, seconds / periodSeconds + phase);
   }
   return sum * NOISE_SCALE;
+}
+
+/** A clock that runs fast in sessions and slowly between them, so that stocks open with small gaps. */
+function getStockMarketSeconds(epochSeconds: number): number {
+  const elapsed = epochSeconds - FIRST_MONDAY_OPEN_SECONDS;
+  const dayIndex = Math.floor((elapsed % secondsInWeek) / secondsInDay);
+  const sessionFraction = Math.min((elapsed % secondsInDay) / SESSION_SECONDS, 1);
+  const weekFraction = Math.min((dayIndex + sessionFraction) / SESSIONS_PER_WEEK, 1);
+  const sessionClock = (Math.floor(elapsed / secondsInWeek) + weekFraction) * secondsInWeek;
+  return SESSION_VARIANCE_SHARE * sessionClock + (1 - SESSION_VARIANCE_SHARE) * elapsed;
 }
 
 function formatPrice(priceUsd: number): string {
   return priceUsd.toFixed(priceUsd >= 10 ? 2 : 4 - Math.floor(Math.log10(priceUsd)));
 }
 
-/** A pure function of `at`, so history is continuous across restarts. It ignores market hours. */
+/** A pure function of `at`, so history is continuous across restarts. A closed market has a price too. */
 export function getSimulatedPrice(symbol: string, at: Date): string {
   const instrument = SIMULATED_INSTRUMENTS[symbol];
   if (!instrument) throw new RangeError(`symbol ${symbol} is not in SIMULATED_INSTRUMENTS`);
   const epochSeconds = at.getTime() / 1000;
+  const seconds = instrument.kind === 'stock' ? getStockMarketSeconds(epochSeconds) : epochSeconds;
   const walk =
-    SHARED_WEIGHT * getRandomWalk(instrument.kind, epochSeconds) +
-    OWN_WEIGHT * getRandomWalk(symbol, epochSeconds);
+    SHARED_WEIGHT * getRandomWalk(instrument.kind, seconds) +
+    OWN_WEIGHT * getRandomWalk(symbol, seconds);
   return formatPrice(instrument.typicalUsd * Math.exp(instrument.volatility * walk));
 }

@@ -3,7 +3,7 @@ import { clearTimeout, setTimeout } from 'node:timers';
 import type { ServerContext } from '@server/context';
 import { publishStreamEvent } from '@server/database/stream-events';
 
-export type RepairNotifier = {
+type RepairNotifier = {
   scheduleNotification(): void;
   /** Publishes a scheduled notification now. */
   flushNotification(): Promise<void>;
