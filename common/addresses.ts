@@ -19,7 +19,7 @@ const OTHER_NETWORKS = [
   { name: 'Bitcoin', pattern: /^(bc|tb)1[02-9ac-hj-np-z]{11,87}$/i },
   { name: 'Bitcoin', pattern: /^[13][1-9A-HJ-NP-Za-km-z]{25,33}$/ },
   { name: 'Tron', pattern: /^T[1-9A-HJ-NP-Za-km-z]{33}$/ },
-  { name: 'Solana', pattern: /^[1-9A-HJ-NP-Za-km-z]{32,44}$/ },
+  { name: 'Solana', pattern: /^(?![0-9a-fA-F]+$)[1-9A-HJ-NP-Za-km-z]{32,44}$/ },
 ];
 
 /** Under EIP-55, an address in a single case carries no checksum. */

@@ -33,7 +33,7 @@ type ChainControls = {
   mineBlocks(count: number): Promise<void>;
   /** Replaces the newest `depth` blocks with empty ones, dropping their transactions. */
   reorganizeBlocks(depth: number): Promise<void>;
-  /** Stops block time at `time`, or lets it follow the system's if `time` is undefined. Mines one block. */
+  /** Stops block time at `time`, or lets it follow the system's if `time` is undefined. */
   setTime(time: Date | undefined): Promise<void>;
   setOraclePrices(usdBySymbol: Record<string, string>): Promise<void>;
 };
@@ -103,7 +103,6 @@ function createControls(client: TestClient, catalogue: Catalogue): ChainControls
         method: 'evm_setTime',
         params: [getUnixTime(time ?? new Date())],
       });
-      await client.mine({ blocks: 1 });
     },
 
     async setOraclePrices(usdBySymbol) {
@@ -163,6 +162,8 @@ export async function startLocalChain({
     const catalogue = await loadOrSetUpChain(client, rpcUrl, stateDirectory);
     const controls = createControls(client, catalogue);
     await controls.setTime(startTime);
+    // A resumed chain has no state for its earlier blocks.
+    await controls.mineBlocks(1);
     return { ...controls, rpcUrl, operatorPrivateKey: DEV_OPERATOR_PRIVATE_KEY, catalogue, stop };
   } catch (error) {
     await stop();

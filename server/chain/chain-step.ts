@@ -11,6 +11,7 @@ import type { ChainHandlers } from './event-types';
 import { hasUnconfirmedEvents, listUserIdsWithDueEvents } from './events.repository';
 import { closeExpiredNotices, listUserIdsWithExpiredNotices } from './exit-notices';
 import { indexNewBlocks } from './indexer';
+import { hasOpenWork } from './open-work.repository';
 import { listUserIdsToPlan, planRelays } from './relay-planner';
 import { hasOpenRelays } from './relays.repository';
 
@@ -34,6 +35,8 @@ async function runLockedStep(context: ChainContext, handlers: ChainHandlers): Pr
 
   const cursor = await indexNewBlocks(context);
   if (!cursor) return { isIdle: false };
+  if (!(await hasOpenWork(database))) return { isIdle: true };
+
   await runForUsers(await listUserIdsWithDueEvents(database, cursor), (userId) =>
     withUserLock(context, userId, (transaction) => bookDueEvents(transaction, handlers, cursor)),
   );

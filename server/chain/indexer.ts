@@ -2,9 +2,8 @@ import { getMaximum } from '@common/decimal';
 import { NATIVE_TOKEN_ADDRESS } from '@common/signed-actions';
 import { runTransaction } from '@server/database/client';
 
-import { readBalances } from './account-balances';
 import { listAccounts } from './accounts.repository';
-import { findBlockHash, type ChainContext } from './chain-client';
+import { findBlockHash, readBalances, type ChainContext } from './chain-client';
 import type { Cursor } from './chain.schema';
 import type { IndexedEvent } from './event-types';
 import { findCursor, markEventsRemovedAfter, replaceCursor, saveEvent } from './events.repository';
@@ -44,14 +43,11 @@ async function findCommonBlock(context: ChainContext, cursor: Cursor): Promise<b
 async function scanBlocks(context: ChainContext, range: BlockRange): Promise<IndexedEvent[]> {
   const accounts = await listAccounts(context.database);
   if (accounts.length === 0) return [];
-  // Balances come first: a node discards the state of `toBlock` during a long catch-up.
-  const closingBalances = await readBalances(
-    context,
-    NATIVE_TOKEN_ADDRESS,
-    accounts,
-    range.toBlock,
-  );
-  const logEvents = await findLogEvents(context, accounts, range);
+  // The balances cannot wait for the logs: a node discards the state of `toBlock` during a long catch-up.
+  const [closingBalances, logEvents] = await Promise.all([
+    readBalances(context, NATIVE_TOKEN_ADDRESS, accounts, range.toBlock),
+    findLogEvents(context, accounts, range),
+  ]);
   const scan = { accounts, range, logEvents, closingBalances };
   return [...logEvents, ...(await findNativeDeposits(context, scan))];
 }
@@ -63,11 +59,12 @@ async function scanBlocks(context: ChainContext, range: BlockRange): Promise<Ind
 export async function indexNewBlocks(context: ChainContext): Promise<Cursor | undefined> {
   const { database, client, catalogue } = context;
   const cursor = (await findCursor(database)) ?? (await createFirstCursor(context));
-  const { number: headNumber, hash: headHash } = await client.getBlock();
+  const { number: headNumber, hash: headHash, parentHash } = await client.getBlock();
   if (headHash === cursor.headHash) return cursor;
   if (headNumber < cursor.headNumber) return undefined;
 
-  const commonNumber = await findCommonBlock(context, cursor);
+  const commonNumber =
+    parentHash === cursor.headHash ? cursor.headNumber : await findCommonBlock(context, cursor);
   const confirmationDelay = BigInt(catalogue.network.requiredConfirmations - 1);
   const confirmedNumber = getMaximum(cursor.confirmedNumber, headNumber - confirmationDelay);
   const [events, confirmedHash] = await Promise.all([

@@ -35,7 +35,7 @@ export function encodeRelayCall(
   });
 }
 
-/** Returns whether the account would accept `call` now. It costs no gas. */
+/** Returns whether the account would accept `call` in the next block. It costs no gas. */
 export async function simulateRelay(
   { client, catalogue, operator, deskAddress }: ChainContext,
   firstPublicKey: PublicKey,
@@ -46,6 +46,7 @@ export async function simulateRelay(
     to: deskAddress,
     data: encodeRelayCall(catalogue, { id: randomUUID(), firstPublicKey, call }),
     gas: RELAY_GAS_LIMIT,
+    blockTag: 'pending',
   });
   return data !== undefined && hexToBool(data, { size: 32 });
 }

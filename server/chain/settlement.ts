@@ -31,7 +31,11 @@ export function getChainQuantity(balance: Balance): Quantity {
 
 async function readCaps({ client }: ChainContext, address: Address): Promise<Caps> {
   const getter = { abi: accountAbi, functionName: 'getRemainingCaps' } as const;
-  const { data } = await client.call({ to: address, data: encodeFunctionData(getter) });
+  const { data } = await client.call({
+    to: address,
+    data: encodeFunctionData(getter),
+    blockTag: 'pending',
+  });
   // An account that is not deployed yet returns no data.
   const [collectible, sellable] = data ? decodeFunctionResult({ ...getter, data }) : [0n, 0n];
   return { collectible, sellable };
