@@ -155,6 +155,11 @@ test('an approval after the request issues no card', async () => {
   assert.equal((await session.sendRequest('GET /card', {})).status, 'locked');
 });
 
+test('an account that awaits erasure accepts no new identity case', async () => {
+  const { passkey } = await createUserAwaitingErasure();
+  await assert.rejects(submitIdentity(await signInUser(stack, passkey)), { code: 'conflict' });
+});
+
 test('a repeated request keeps the first erasure date', async () => {
   const user = await signUpUser(stack);
   const request = await requestDeletion(user);

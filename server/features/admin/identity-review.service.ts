@@ -1,9 +1,10 @@
-import type { AdminPage, IdentityCaseSummary } from '@common/api/admin.api';
+import type { AdminPage, AuditEvent, IdentityCaseSummary } from '@common/api/admin.api';
 import type { IdentityCase } from '@common/api/identity.api';
 import type { ServerContext } from '@server/context';
 import { decryptUserData } from '@server/encryption';
 import { decryptCase, summarizeCase } from '@server/features/identity/case-serialization';
 import { getCase, getPhoto, listCases } from '@server/features/identity/identity.repository';
+import type { CaseRow } from '@server/features/identity/identity.schema';
 import { decideCase } from '@server/features/identity/identity.service';
 import type { RouteRequest } from '@server/http/route-handlers';
 import { withUserLock } from '@server/ledger/user-lock';
@@ -19,33 +20,32 @@ export async function readCasePage(
   return readPage(database, query, listCases, summarizeCase);
 }
 
-export async function readCase(
-  { database, settings, clock }: ServerContext,
+async function getAuditedCase(
+  { database, clock }: ServerContext,
   { staffName, params }: RouteRequest<'GET /admin/identity-cases/:id'>,
-): Promise<IdentityCaseSummary & IdentityCase> {
+  action: AuditEvent['action'],
+): Promise<CaseRow> {
   const row = await getCase(database, params.id);
-  await recordAuditEvent(database, clock.now(), {
-    staffName,
-    action: 'readIdentityCase',
-    userId: row.userId,
-    caseId: row.id,
-  });
-  return decryptCase(settings, row);
+  const { id: caseId, userId } = row;
+  await recordAuditEvent(database, clock.now(), { staffName, action, userId, caseId });
+  return row;
+}
+
+export async function readCase(
+  context: ServerContext,
+  request: RouteRequest<'GET /admin/identity-cases/:id'>,
+): Promise<IdentityCaseSummary & IdentityCase> {
+  return decryptCase(context.settings, await getAuditedCase(context, request, 'readIdentityCase'));
 }
 
 export async function readCasePhoto(
-  { database, settings, clock }: ServerContext,
-  { staffName, params }: RouteRequest<'GET /admin/identity-cases/:id/photos/:kind'>,
+  context: ServerContext,
+  request: RouteRequest<'GET /admin/identity-cases/:id/photos/:kind'>,
 ): Promise<{ jpegBase64: string }> {
-  const row = await getCase(database, params.id);
-  await recordAuditEvent(database, clock.now(), {
-    staffName,
-    action: 'readIdentityPhoto',
-    userId: row.userId,
-    caseId: row.id,
-  });
-  const { encryptedJpeg } = await getPhoto(database, row, params.kind);
-  return { jpegBase64: decryptUserData(settings, row.userId, encryptedJpeg).toString('base64') };
+  const row = await getAuditedCase(context, request, 'readIdentityPhoto');
+  const { encryptedJpeg } = await getPhoto(context.database, row, request.params.kind);
+  const jpeg = decryptUserData(context.settings, row.userId, encryptedJpeg);
+  return { jpegBase64: jpeg.toString('base64') };
 }
 
 export async function recordDecision(
