@@ -12,7 +12,14 @@ const IMPORT_ZONES = [
   { target: './server', from: './src' },
   { target: './src/features', from: './src/app' },
   {
-    target: ['./src/api', './src/components', './src/constants', './src/format', './src/hooks'],
+    target: [
+      './src/api',
+      './src/components',
+      './src/constants',
+      './src/format',
+      './src/hooks',
+      './src/state',
+    ],
     from: ['./src/app', './src/features'],
   },
   {

@@ -3,10 +3,16 @@ import { max } from 'date-fns/max';
 import type { ServerContext } from '@server/context';
 import { runTransaction } from '@server/database/client';
 import { lockUser } from '@server/database/users.repository';
+import type { User } from '@server/database/users.schema';
 
 import { closeEndedDays } from './day-close';
 import { listBalances } from './journal.repository';
 import type { UserTransaction } from './user-transaction';
+
+/** The clock's time, but never inside a closed day: this process's clock may lag the one that closed it. */
+export function getLedgerTime({ clock }: ServerContext, user: User): Date {
+  return max([clock.now(), user.openDateStartsAt, user.createdAt]);
+}
 
 /** Runs `work` in one transaction, serialized with the user's other writes, after closing any ended day. */
 export function withUserLock<Result>(
@@ -16,8 +22,7 @@ export function withUserLock<Result>(
 ): Promise<Result> {
   return runTransaction(context.database, async (db) => {
     const user = await lockUser(db, userId);
-    // A process whose clock lags another's must not post into a day that is already closed.
-    const now = max([context.clock.now(), user.openDateStartsAt, user.createdAt]);
+    const now = getLedgerTime(context, user);
     const transaction = { context, db, user, now, balances: await listBalances(db, userId) };
     await closeEndedDays(transaction);
     return work(transaction);
