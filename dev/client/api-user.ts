@@ -18,6 +18,7 @@ export type ServerTarget = { url: string; appOrigin: string; clock: Clock };
 export type ApiUser = {
   profile: Profile;
   token: string;
+  sessionExpiresAt: Date;
   passkey: SoftwarePasskey;
   sendRequest: SendRequest;
   signAction(action: Action, deadline?: number): Promise<Authorization>;
@@ -33,11 +34,12 @@ export function createClient(
 export function createApiUser(
   target: ServerTarget,
   passkey: SoftwarePasskey,
-  { token, user }: Omit<SessionGrant, 'expiresAt'>,
+  { token, expiresAt, user }: SessionGrant,
 ): ApiUser {
   return {
     profile: user,
     token,
+    sessionExpiresAt: new Date(expiresAt),
     passkey,
     sendRequest: createClient(target, token),
     signAction: (action, deadline = getUnixTime(target.clock.now()) + ACTION_LIFETIME_SECONDS) =>

@@ -13,7 +13,7 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
   return Object.assign(new URL(databaseUrl), { pathname: name }).href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -57,4 +57,13 @@ export async function createScratchDatabase(): Promise<string> {
   );
   await createDatabaseIfMissing(databaseUrl);
   return databaseUrl;
+}
+
+export async function isDatabaseEmpty(databaseUrl: string): Promise<boolean> {
+  const client = new Client({ connectionString: databaseUrl });
+  await client.connect();
+  const { rowCount } = await client
+    .query(`select from pg_tables where schemaname = 'public'`)
+    .finally(() => client.end());
+  return rowCount === 0;
 }

@@ -2,11 +2,17 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { isChainConsistent } from '@dev/chain/chain-consistency';
 import { startLocalChain, type LocalChain } from '@dev/chain/local-chain';
 import { startFeedServer, type FeedServer } from '@dev/market/feed-server';
 import type { StopFunction } from '@server/feature';
 
-import { createDatabaseIfMissing, createScratchDatabase, dropDatabase } from './databases';
+import {
+  createDatabaseIfMissing,
+  createScratchDatabase,
+  dropDatabase,
+  SetupError,
+} from './databases';
 import {
   DEV_CARD_NETWORK_SECRET,
   DEV_DATA_ENCRYPTION_KEY,
@@ -39,6 +45,12 @@ async function createScratchStorage(): Promise<Storage> {
   };
 }
 
+export function createMismatchError(): SetupError {
+  return new SetupError(
+    'The local chain and the database no longer match: run `npm run dev:reset` to start afresh.',
+  );
+}
+
 export async function deleteStorage({ databaseUrl, directory }: Storage): Promise<void> {
   await dropDatabase(databaseUrl);
   await rm(directory, { recursive: true, force: true });
@@ -54,6 +66,10 @@ export async function startStandIns(options: StandInOptions = {}): Promise<Stand
     startTime: options.startTime,
     stateDirectory: options.storage?.directory,
   });
+  if (options.storage && !(await isChainConsistent(storage.databaseUrl, chain))) {
+    await chain.stop();
+    throw createMismatchError();
+  }
   const feed = await startFeedServer();
   const cataloguePath = join(storage.directory, 'catalogue.json');
   await writeFile(cataloguePath, JSON.stringify(chain.catalogue, null, 2));
