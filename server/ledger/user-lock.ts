@@ -1,7 +1,7 @@
 import { max } from 'date-fns/max';
 
 import type { ServerContext } from '@server/context';
-import { runTransaction } from '@server/database/client';
+import { runTransaction, type Executor } from '@server/database/client';
 import { lockUser } from '@server/database/users.repository';
 import type { User } from '@server/database/users.schema';
 
@@ -14,6 +14,18 @@ export function getLedgerTime({ clock }: ServerContext, user: User): Date {
   return max([clock.now(), user.openDateStartsAt, user.createdAt]);
 }
 
+/** `user` must have been read with its row lock, in the transaction of `db`. Closes any ended day. */
+export async function openUserTransaction(
+  context: ServerContext,
+  db: Executor,
+  user: User,
+): Promise<UserTransaction> {
+  const now = getLedgerTime(context, user);
+  const transaction = { context, db, user, now, balances: await listBalances(db, user.id) };
+  await closeEndedDays(transaction);
+  return transaction;
+}
+
 /** Runs `work` in one transaction, serialized with the user's other writes, after closing any ended day. */
 export function withUserLock<Result>(
   context: ServerContext,
@@ -22,9 +34,6 @@ export function withUserLock<Result>(
 ): Promise<Result> {
   return runTransaction(context.database, async (db) => {
     const user = await lockUser(db, userId);
-    const now = getLedgerTime(context, user);
-    const transaction = { context, db, user, now, balances: await listBalances(db, userId) };
-    await closeEndedDays(transaction);
-    return work(transaction);
+    return work(await openUserTransaction(context, db, user));
   });
 }

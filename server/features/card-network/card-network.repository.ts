@@ -1,10 +1,7 @@
 import { and, eq, lte, sql, type WithSubquery } from 'drizzle-orm';
 
-import type { CardReference } from '@common/api/card-network.api';
-import type { ServerContext } from '@server/context';
 import type { Executor } from '@server/database/client';
 import { bindParameter, bindRow, definePreparedQuery } from '@server/database/prepared-query';
-import { computeNumberFingerprint } from '@server/features/card/card-number';
 import type { CardState } from '@server/features/card/card-state';
 import { cardLimitUsage, cards } from '@server/features/card/card.schema';
 import { selectLimitUsage, type LimitUsage } from '@server/features/card/limit-usage.repository';
@@ -34,22 +31,6 @@ const isRequestedPurchase = and(
   eq(cardPurchases.userId, bindParameter('userId')),
   eq(cardPurchases.purchaseRef, bindParameter('purchaseRef')),
 );
-
-function defineCardholderQuery(
-  column: 'id' | 'numberFingerprint',
-): (db: Executor, key: string) => Promise<string | undefined> {
-  const query = definePreparedQuery((db) =>
-    db
-      .select({ userId: cards.userId })
-      .from(cards)
-      .where(eq(cards[column], bindParameter('key')))
-      .prepare(`cardholder_by_${column}`),
-  );
-  return async (db, key) => (await query(db).execute({ key }))[0]?.userId;
-}
-
-const findCardholderByCardId = defineCardholderQuery('id');
-const findCardholderByFingerprint = defineCardholderQuery('numberFingerprint');
 
 // An authorization is latency-critical, so it reads its state in one statement and writes it in one.
 const messageStateQuery = definePreparedQuery((db) => {
@@ -102,15 +83,6 @@ const saveMessageQuery = definePreparedQuery((db) =>
     .values(bindRow(cardMessages))
     .prepare('save_card_message'),
 );
-
-export function findCardholderId(
-  { database, settings }: ServerContext,
-  card: CardReference,
-): Promise<string | undefined> {
-  return 'id' in card
-    ? findCardholderByCardId(database, card.id)
-    : findCardholderByFingerprint(database, computeNumberFingerprint(settings, card.number));
-}
 
 export async function getMessageState(
   { db, user }: UserTransaction,

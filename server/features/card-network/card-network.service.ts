@@ -3,17 +3,14 @@ import { ApiError } from '@common/api/api-error';
 import type { MessageOfType, NetworkAnswer, NetworkMessage } from '@common/api/card-network.api';
 import { parseUsd, type Cents } from '@common/money';
 import type { ServerContext } from '@server/context';
-import { withUserLock } from '@server/ledger/user-lock';
+import { runTransaction } from '@server/database/client';
+import { openUserTransaction } from '@server/ledger/user-lock';
 import type { UserTransaction } from '@server/ledger/user-transaction';
 
 import { decideAuthorization, decideIncrement, type MessageOutcome } from './authorization.service';
-import {
-  findCardholderId,
-  getMessageState,
-  saveMessage,
-  type MessageState,
-} from './card-network.repository';
+import { getMessageState, saveMessage, type MessageState } from './card-network.repository';
 import type { Purchase } from './card-network.schema';
+import { lockCardholder } from './cardholder.repository';
 import { postClearing, postRefund } from './clearing.service';
 import { updateHold } from './holds.service';
 import { mergeMessageDetails } from './purchase-details';
@@ -98,14 +95,18 @@ async function applyMessageOnce(
   return createAnswer(declineReason);
 }
 
-export async function answerNetworkMessage(
+function answerForUnknownCard({ type }: NetworkMessage): NetworkAnswer {
+  if (type === 'authorization' || type === 'increment') return createAnswer('unverified');
+  throw new ApiError('not_found', 'No card has this id or number.', 'card');
+}
+
+export function answerNetworkMessage(
   context: ServerContext,
   message: NetworkMessage,
 ): Promise<NetworkAnswer> {
-  const userId = await findCardholderId(context, message.card);
-  if (userId)
-    return withUserLock(context, userId, (transaction) => applyMessageOnce(transaction, message));
-  if (message.type === 'authorization' || message.type === 'increment')
-    return createAnswer('unverified');
-  throw new ApiError('not_found', 'No card has this id or number.', 'card');
+  return runTransaction(context.database, async (db) => {
+    const user = await lockCardholder(db, context.settings, message.card);
+    if (!user) return answerForUnknownCard(message);
+    return applyMessageOnce(await openUserTransaction(context, db, user), message);
+  });
 }
