@@ -1,8 +1,33 @@
+import type { Address } from 'viem';
+
 import type { Quantity } from '@common/money';
 import type { ServerContext } from '@server/context';
 
 import type { ChainAccount } from './accounts.repository';
-import { getChainContext, readBalances } from './chain-client';
+import { splitIntoBatches } from './batches';
+import { ACCOUNTS_PER_REQUEST, getChainContext, type ChainContext } from './chain-client';
+import { factoryAbi } from './contract-abis';
+
+/** Returns each account's balance of `token`, by user id. */
+export async function readBalances(
+  { client, catalogue }: ChainContext,
+  token: Address,
+  accounts: ChainAccount[],
+  blockNumber: bigint,
+): Promise<Map<string, Quantity>> {
+  const balances = new Map<string, Quantity>();
+  for (const batch of splitIntoBatches(accounts, ACCOUNTS_PER_REQUEST)) {
+    const quantities = await client.readContract({
+      address: catalogue.contracts.factoryAddress,
+      abi: factoryAbi,
+      functionName: 'getBalances',
+      args: [token, batch.map((account) => account.address)],
+      blockNumber,
+    });
+    batch.forEach(({ userId }, index) => balances.set(userId, quantities[index] ?? 0n));
+  }
+  return balances;
+}
 
 /** Returns the account's balance of every listed asset in the newest block, by symbol. */
 export async function readAccountBalances(

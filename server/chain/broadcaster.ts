@@ -10,7 +10,7 @@ import { applyPercent } from '@common/money';
 
 import type { ChainContext } from './chain-client';
 import type { Cursor } from './chain.schema';
-import { encodeRelayCall, RELAY_GAS_LIMIT } from './relay-calls';
+import { encodeRelayCall, RELAY_GAS_LIMIT, simulateRelay } from './relay-calls';
 import { listUnminedRelays, saveSignedTransaction, type UnminedRelay } from './relays.repository';
 
 /** Nodes limit the pending transactions of one sender. */
@@ -23,15 +23,11 @@ const REPLACEMENT_FEE_PERCENT = '112.5';
 const NONCE_TAKEN_PATTERN =
   /nonce too low|already (known|imported)|known transaction|replacement.*underpriced/i;
 
-/** Returns the fees to sign `relay` with, or undefined if its stored transaction is still good. */
-function chooseFees(
-  { signedTransaction }: UnminedRelay,
-  nonce: number,
+/** Returns undefined unless the market has risen enough to make replacing `previous` worthwhile. */
+function getReplacementFees(
+  previous: Partial<FeeValuesEIP1559>,
   marketFees: FeeValuesEIP1559,
 ): FeeValuesEIP1559 | undefined {
-  const previous = signedTransaction ? parseTransaction(signedTransaction) : undefined;
-  if (previous?.nonce !== nonce) return marketFees;
-
   const minimumFee = applyPercent(previous.maxFeePerGas ?? 0n, REPLACEMENT_FEE_PERCENT, 'up');
   const minimumTip = applyPercent(
     previous.maxPriorityFeePerGas ?? 0n,
@@ -47,16 +43,12 @@ function chooseFees(
   };
 }
 
-async function prepareTransaction(
-  context: ChainContext,
+async function signRelay(
+  { database, catalogue, operator, deskAddress }: ChainContext,
   relay: UnminedRelay,
   nonce: number,
-  marketFees: FeeValuesEIP1559,
+  fees: FeeValuesEIP1559,
 ): Promise<SignedTransaction> {
-  const { database, catalogue, operator, deskAddress } = context;
-  const fees = chooseFees(relay, nonce, marketFees);
-  if (!fees && relay.signedTransaction) return relay.signedTransaction;
-
   const signedTransaction = (await operator.signTransaction({
     type: 'eip1559',
     chainId: catalogue.network.chainId,
@@ -68,6 +60,24 @@ async function prepareTransaction(
   })) as SignedTransaction;
   await saveSignedTransaction(database, relay.id, signedTransaction);
   return signedTransaction;
+}
+
+async function prepareTransaction(
+  context: ChainContext,
+  relay: UnminedRelay,
+  nonce: number,
+  marketFees: FeeValuesEIP1559,
+): Promise<SignedTransaction> {
+  if (!relay.signedTransaction) return signRelay(context, relay, nonce, marketFees);
+
+  const previous = parseTransaction(relay.signedTransaction);
+  if (previous.nonce !== nonce) {
+    // Throws if the desk itself reverts, as it does for a wrong key. Resending would burn gas without end.
+    await simulateRelay(context, relay.firstPublicKey, relay.call);
+    return signRelay(context, relay, nonce, marketFees);
+  }
+  const fees = getReplacementFees(previous, marketFees);
+  return fees ? signRelay(context, relay, nonce, fees) : relay.signedTransaction;
 }
 
 /**

@@ -9,13 +9,9 @@ import {
 } from 'viem';
 import { privateKeyToAccount } from 'viem/accounts';
 
-import type { Quantity } from '@common/money';
 import type { ServerContext } from '@server/context';
 
 import { computeDeskAddress } from './account-address';
-import type { ChainAccount } from './accounts.repository';
-import { splitIntoBatches } from './batches';
-import { factoryAbi } from './contract-abis';
 import { createSerialQueue, type SerialQueue } from './serial-queue';
 
 export type ChainContext = ServerContext & {
@@ -61,25 +57,4 @@ export async function findBlockHash(
     if (error instanceof BlockNotFoundError) return undefined;
     throw error;
   }
-}
-
-/** Returns each account's balance of `token`, by user id. */
-export async function readBalances(
-  { client, catalogue }: ChainContext,
-  token: Address,
-  accounts: ChainAccount[],
-  blockNumber: bigint,
-): Promise<Map<string, Quantity>> {
-  const balances = new Map<string, Quantity>();
-  for (const batch of splitIntoBatches(accounts, ACCOUNTS_PER_REQUEST)) {
-    const quantities = await client.readContract({
-      address: catalogue.contracts.factoryAddress,
-      abi: factoryAbi,
-      functionName: 'getBalances',
-      args: [token, batch.map((account) => account.address)],
-      blockNumber,
-    });
-    batch.forEach(({ userId }, index) => balances.set(userId, quantities[index] ?? 0n));
-  }
-  return balances;
 }

@@ -2,8 +2,9 @@ import { getMaximum } from '@common/decimal';
 import { NATIVE_TOKEN_ADDRESS } from '@common/signed-actions';
 import { runTransaction } from '@server/database/client';
 
+import { readBalances } from './account-balances';
 import { listAccounts } from './accounts.repository';
-import { findBlockHash, readBalances, type ChainContext } from './chain-client';
+import { findBlockHash, type ChainContext } from './chain-client';
 import type { Cursor } from './chain.schema';
 import type { IndexedEvent } from './event-types';
 import { findCursor, markEventsRemovedAfter, replaceCursor, saveEvent } from './events.repository';

@@ -3,8 +3,9 @@ import { runConsistentRead, runTransaction, type Executor } from '@server/databa
 import { createEmptyBalance, getTotalQuantity, type Balance } from '@server/ledger/balance';
 import { balances } from '@server/ledger/ledger.schema';
 
+import { readBalances } from './account-balances';
 import { listAccounts, type ChainAccount } from './accounts.repository';
-import { findBlockHash, getChainContext, readBalances, type ChainContext } from './chain-client';
+import { findBlockHash, getChainContext, type ChainContext } from './chain-client';
 import { withChainLock } from './chain-lock';
 import { chainEvents, type Cursor, type Finding } from './chain.schema';
 import { findCursor } from './events.repository';

@@ -73,6 +73,16 @@ async function planAutoSales(
   return sales;
 }
 
+/** A hold is collected before it clears if an exit or lower card terms would put its money out of reach. */
+function mustCollectHolds({ user, actions }: Position, cardHolds: Quantity): boolean {
+  return (
+    user.exitNoticeExpiresAt !== null ||
+    actions.some(
+      ({ call: { action } }) => action.type === 'SetCardTerms' && action.dailyLimit < cardHolds,
+    )
+  );
+}
+
 /** `proceeds` is the cash that the auto-sales before this call pay into the account. */
 function buildCashSettlement(
   catalogue: Catalogue,
@@ -87,11 +97,12 @@ function buildCashSettlement(
       getFlowQuantity(getCallFlows(catalogue, call).outflow, tokenAddress),
     ),
   );
-  // An exit can come before a purchase clears, so card holds are collected while a notice is live.
-  const cardHolds = position.user.exitNoticeExpiresAt ? cash.held - reservedByActions : 0n;
-  const owed = cash.unsettled + proceeds + cardHolds;
-  if (owed < 0n) return { kind: 'payCash', quantity: -owed };
+  const cardHolds = cash.held - reservedByActions;
+  const unsettled = cash.unsettled + proceeds;
+  // A payment leaves out what open card holds are about to take.
+  if (unsettled + cardHolds < 0n) return { kind: 'payCash', quantity: -(unsettled + cardHolds) };
 
+  const owed = unsettled + (mustCollectHolds(position, cardHolds) ? cardHolds : 0n);
   const maxSaleDiscount = divideIntegers(proceeds * 100n, MIN_PROCEEDS_PERCENT, 'up') - proceeds;
   const unreserved = getChainQuantity(cash) + proceeds - reservedByActions;
   const quantity = [owed, unreserved, caps.collectible - maxSaleDiscount].reduce(getMinimum);
@@ -105,7 +116,7 @@ export async function planSettlement(
 ): Promise<SettlementCall[]> {
   const { user, balances } = position;
   const isSettled = [...balances.values()].every((balance) => balance.unsettled === 0n);
-  if (isSettled && !user.exitNoticeExpiresAt) return [];
+  if (isSettled && !mustCollectHolds(position, getBalance(position, CASH_SYMBOL).held)) return [];
 
   const caps = await readCaps(context, user.address);
   const sales = await planAutoSales(context, position, caps);

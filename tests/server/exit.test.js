@@ -9,6 +9,7 @@ import { maxUint256 } from 'viem';
 import { isChainConsistent } from '@dev/chain/chain-consistency';
 import { startLocalChain } from '@dev/chain/local-chain';
 import { signInUser } from '@dev/client/api-user';
+import { updateCard } from '@dev/client/card-actions';
 import { publishPrices } from '@dev/client/price-actions';
 import { placeOrder } from '@dev/client/trading-actions';
 import { depositAsset } from '@dev/client/transfer-actions';
@@ -26,6 +27,7 @@ import { waitForOrder } from '../support/trader.js';
 import {
   assertReconciled,
   createFundedUser,
+  getAccountAddress,
   getBalances,
   getLatestTransfer,
   moveIntoSavings,
@@ -145,6 +147,25 @@ test('an exit cannot take the money of a card hold', async () => {
   assert.equal(await readChainBalance(stack.chain, 'USDC', exit.to), '70');
   assertFields(await getBalances(user), { spendableUsd: '0.00', onHoldUsd: '30.00' });
   await assertReconciled(stack, user);
+});
+
+test('lowering the card limit first does not let an exit take the money of a hold', async () => {
+  const { user, terminal } = await createCardholder(stack, { usd: '100' });
+  await terminal.authorize({ ref: 'hotel', usd: '30' });
+  await updateCard(user, { dailyLimitUsd: '1' });
+  await stack.waitUntilIdle();
+  const exit = buildExit('USDC');
+  await executeDirectly(user, exit);
+  assert.equal(await readChainBalance(stack.chain, 'USDC', exit.to), '70');
+});
+
+test('a hold that was collected for a notice is paid back when it is reversed', async () => {
+  const { user, terminal } = await createCardholder(stack, { usd: '100' });
+  await terminal.authorize({ ref: 'hotel', usd: '30' });
+  await giveConfirmedNotice(user, buildExit('USDC'));
+  await terminal.reverse({ ref: 'hotel' });
+  await stack.advanceTime(addHours(stack.clock.now(), 1));
+  assert.equal(await readChainBalance(stack.chain, 'USDC', getAccountAddress(user)), '100');
 });
 
 test('the operator bears an auto-sale that it could not collect before the exit', async () => {

@@ -26,7 +26,7 @@ import {
 
 // Every purchase here earns 1% cashback, and 1,000 USD of savings earns 0.10 a day.
 const stack = await startTestStack({
-  environment: { ...MANUAL_CHAIN_STEPS, SAVINGS_APR_PCT: '3.65' },
+  environment: { ...MANUAL_CHAIN_STEPS, SAVINGS_APR_PCT: '3.65', LOG_LEVEL: 'silent' },
 });
 const { chain } = stack;
 

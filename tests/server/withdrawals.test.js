@@ -1,6 +1,7 @@
 import { p256 } from '@noble/curves/p256';
 import { addMinutes } from 'date-fns/addMinutes';
 import assert from 'node:assert/strict';
+import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, test } from 'node:test';
 import { parseGwei, zeroAddress } from 'viem';

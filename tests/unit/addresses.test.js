@@ -1,5 +1,5 @@
 import { base58, bech32, bech32m, createBase58check } from '@scure/base';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getAddress, sha256, zeroAddress } from 'viem';
