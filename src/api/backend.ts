@@ -1,4 +1,5 @@
 import type { RouteInput, RouteKey, RouteResponse, RouteTable } from '@common/api/route-table';
+import type { StreamMessage } from '@common/api/stream';
 
 export type RequestInput<Key extends RouteKey> = RouteInput<Key> &
   (RouteTable[Key] extends { idempotent: true } ? { idempotencyKey: string } : unknown) & {
@@ -15,3 +16,18 @@ export type SendRequest = <Key extends RouteKey>(
 export class ConnectionError extends Error {
   override readonly name = 'ConnectionError';
 }
+
+export type StreamListener = {
+  onMessage(message: StreamMessage): void;
+  /** The connection closed, went silent or failed to open. The stream reconnects by itself. */
+  onInterrupted(): void;
+  /** The server refused the token. The stream does not reconnect. */
+  onUnauthenticated(): void;
+};
+
+/** Everything that the app needs from the server. Each subscription returns its cleanup function. */
+export type Backend = {
+  sendRequest: SendRequest;
+  openStream(token: string, listener: StreamListener): () => void;
+  watchReachability(onChange: (isReachable: boolean) => void): () => void;
+};

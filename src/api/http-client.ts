@@ -30,8 +30,13 @@ function buildPath(pattern: string, { params = {}, query = {} }: UntypedInput): 
   return pairs.length > 0 ? `${path}?${new URLSearchParams(pairs)}` : path;
 }
 
+// The File of expo-file-system implements Blob without extending it.
+function isFile(value: unknown): boolean {
+  return value instanceof Blob || (value instanceof Object && 'arrayBuffer' in value);
+}
+
 function encodeBody(body: Record<string, unknown>): string | FormData {
-  if (!Object.values(body).some((value) => value instanceof Blob)) return JSON.stringify(body);
+  if (!Object.values(body).some(isFile)) return JSON.stringify(body);
   const form = new FormData();
   for (const [name, value] of Object.entries(body)) form.append(name, value as string | Blob);
   return form;

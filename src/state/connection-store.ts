@@ -1,0 +1,34 @@
+import { create } from 'zustand';
+
+type Connection = {
+  /** The latest evidence from a request or from the reachability probe. */
+  isReachable: boolean;
+  slowReadCount: number;
+};
+
+// The app starts as online, so that it never flashes "offline" before the first response.
+const useConnectionStore = create<Connection>(() => ({ isReachable: true, slowReadCount: 0 }));
+
+function selectIsOffline({ isReachable, slowReadCount }: Connection): boolean {
+  return !isReachable || slowReadCount > 0;
+}
+
+/** True when the device has no network, or the server is unreachable or slow. */
+export function useIsOffline(): boolean {
+  return useConnectionStore(selectIsOffline);
+}
+
+export function setReachable(isReachable: boolean): void {
+  useConnectionStore.setState({ isReachable });
+}
+
+export function adjustSlowReadCount(delta: 1 | -1): void {
+  useConnectionStore.setState(({ slowReadCount }) => ({ slowReadCount: slowReadCount + delta }));
+}
+
+/** Calls `listener` each time the server becomes reachable again. */
+export function subscribeToRecovery(listener: () => void): () => void {
+  return useConnectionStore.subscribe((connection, previous) => {
+    if (connection.isReachable && !previous.isReachable) listener();
+  });
+}
