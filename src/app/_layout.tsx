@@ -1,0 +1,4 @@
+export { CrashScreen as ErrorBoundary } from '@/features/shell/components/crash-screen';
+export { RootLayout as default } from '@/features/shell/components/root-layout';
+
+export const unstable_settings = { anchor: '(tabs)' };

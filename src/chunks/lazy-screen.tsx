@@ -1,0 +1,11 @@
+import type { ComponentType } from 'react';
+
+import * as screens from './screen-chunk';
+
+export type ScreenName = keyof typeof screens;
+
+/** A phone has one bundle, so only the web implementation defers loading. */
+export function getLazyScreen(name: ScreenName): ComponentType {
+  // eslint-disable-next-line import/namespace -- TypeScript checks `name`.
+  return screens[name];
+}
