@@ -1,0 +1,71 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:net';
+import path from 'node:path';
+import { chromium } from 'playwright-core';
+
+import { startStack } from '@dev/stack/stack';
+
+import { openAppPage } from './browser-page.js';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const CHROMIUM_FLAGS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-quic',
+  '--disable-sync',
+  '--no-first-run',
+  '--use-fake-device-for-media-stream',
+  '--use-fake-ui-for-media-stream',
+];
+
+function findChromium() {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+export function launchChromium() {
+  return chromium.launch({ executablePath: findChromium(), args: CHROMIUM_FLAGS });
+}
+
+// Passkeys are bound to APP_ORIGIN, so the port must be known before the server starts.
+async function findFreePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Starts Chromium and a stack that serves the production web bundle. Takes the options of `startStack`. */
+export async function startBrowserStack(
+  { environment, ...options } = {},
+  createStack = startStack,
+) {
+  const webDirectory = path.resolve(process.env.WEB_DIRECTORY ?? 'dist/web');
+  if (!existsSync(path.join(webDirectory, 'index.html'))) {
+    throw new Error(`${webDirectory} has no index.html. Run "npm run build:web" first.`);
+  }
+  const port = await findFreePort();
+  const stack = await createStack({
+    ...options,
+    webDirectory,
+    environment: { ...environment, PORT: String(port), APP_ORIGIN: `http://localhost:${port}` },
+  });
+  const browser = await launchChromium();
+  return {
+    stack,
+    browser,
+    openApp: (pageOptions) => openAppPage(browser, stack.appOrigin, pageOptions),
+    async stop() {
+      await browser.close();
+      await stack.stop();
+    },
+  };
+}
