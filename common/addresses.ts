@@ -1,5 +1,5 @@
 import type { Address } from 'viem';
-import { getAddress } from 'viem/utils';
+import { checksum } from 'ox/Address';
 import { z } from 'zod';
 
 import { ApiError } from './api/api-error';
@@ -25,7 +25,7 @@ const OTHER_NETWORKS = [
 /** Under EIP-55, an address in a single case carries no checksum. */
 function hasValidChecksum(address: string): boolean {
   const isMixedCase = /[a-f]/.test(address) && /[A-F]/.test(address);
-  return !isMixedCase || address === getAddress(address);
+  return !isMixedCase || address === checksum(address);
 }
 
 function findFormatProblem(text: string, networkName: string): string | undefined {
@@ -63,7 +63,7 @@ export function createRecipientSchema(rules: RecipientRules): z.ZodType<Address,
         findFormatProblem(text, rules.networkName) ?? findRecipientProblem(text, rules);
       if (message) context.addIssue({ code: 'custom', message });
     })
-    .transform((text) => getAddress(text));
+    .transform((text) => checksum(text));
 }
 
 /** Throws an `invalid` error for the field `to` where `createRecipientSchema` reports an issue. */

@@ -1,5 +1,5 @@
 import { base64urlnopad } from '@scure/base';
-import { hexToBytes } from 'viem/utils';
+import { toBytes } from 'ox/Hex';
 
 import type { Profile } from './api/accounts.api';
 import type {
@@ -24,7 +24,7 @@ export function getActionChallenge(
   action: Action,
   guard: ActionGuard,
 ): string {
-  return base64urlnopad.encode(hexToBytes(hashAction(domain, action, guard)));
+  return base64urlnopad.encode(toBytes(hashAction(domain, action, guard)));
 }
 
 /** Prompts once for a passkey assertion whose challenge is the hash of `action`. */

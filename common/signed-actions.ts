@@ -1,5 +1,5 @@
+import { getSignPayload } from 'ox/TypedData';
 import type { Address, Hex } from 'viem';
-import { hashTypedData } from 'viem/utils';
 
 /** The token address that stands for the network's native coin. */
 export const NATIVE_TOKEN_ADDRESS: Address = '0x0000000000000000000000000000000000000000';
@@ -78,7 +78,7 @@ export type ActionGuard = { nonce: Hex; deadline: number };
 /** Returns the EIP-712 hash of `action`, which is the WebAuthn challenge that the passkey signs. */
 export function hashAction(domain: ActionDomain, action: Action, guard: ActionGuard): Hex {
   const { type, ...fields } = action;
-  return hashTypedData({
+  return getSignPayload({
     domain: {
       name: 'Onefold',
       version: '1',
