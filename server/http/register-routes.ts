@@ -123,7 +123,7 @@ export async function registerRoutes(
   for (const [key, definition] of Object.entries<RouteDefinition>(routeTable)) {
     const handle = handlers[key];
     const authenticate = authenticators[definition.access];
-    if (!handle || !authenticate) continue;
+    if (!handle || !authenticate) throw new Error(`No feature handles or authenticates ${key}`);
     await app.register((scope) =>
       registerEndpoint(scope, context, { key, definition, authenticate, handle }),
     );
