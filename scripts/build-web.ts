@@ -11,11 +11,13 @@ const DEFERRED_PACKAGES = [
   'canvaskit-wasm',
   'expo-camera',
   'expo-notifications',
+  'ox',
   'react-hook-form',
   'react-native-element-dropdown',
   'react-native-gesture-handler',
   'react-native-reanimated',
   'victory-native',
+  'viem',
   'zod',
 ];
 

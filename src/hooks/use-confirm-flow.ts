@@ -1,7 +1,7 @@
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { bytesToHex } from 'viem/utils';
+import { toHex } from 'ox/Bytes';
 
 import { ConnectionError } from '@/api/backend';
 import { UnconfirmedWriteError } from '@/api/request-errors';
@@ -37,7 +37,7 @@ export function useConfirmFlow<Key extends WriteKey>(key: Key): ConfirmFlow<Key>
       buildQueryOptions(sendRequest, 'GET /me', {}),
     );
     return signAction(authenticator, profile, action, {
-      nonce: bytesToHex(getRandomValues(new Uint8Array(NONCE_BYTE_COUNT))),
+      nonce: toHex(getRandomValues(new Uint8Array(NONCE_BYTE_COUNT))),
       deadline: deadline ?? getUnixTime(getServerTime()) + ACTION_LIFETIME_SECONDS,
     });
   }
