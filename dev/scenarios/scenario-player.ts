@@ -53,12 +53,19 @@ export class ScenarioPlayer {
     if (time < now)
       throw new Error(`at ${time.toISOString()} is before the clock's ${now.toISOString()}`);
     if (time > now) await this.stack.advanceTime(time);
-    if (time >= this.user.sessionExpiresAt)
-      this.user = await signInUser(this.stack, this.user.passkey);
   }
 
-  private async performStep(step: Step): Promise<StepResult> {
-    const { stack, user } = this;
+  private async getSignedInUser(): Promise<ApiUser> {
+    if (this.stack.clock.now() >= this.user.sessionExpiresAt) {
+      this.user = await signInUser(this.stack, this.user.passkey);
+    }
+    return this.user;
+  }
+
+  /** Sends the requests of `step` at the clock's time, without waiting for the chain. Rejects on a refusal. */
+  async performStep(step: Step): Promise<StepResult> {
+    const { stack } = this;
+    const user = await this.getSignedInUser();
     switch (step.do) {
       case 'prices':
         await publishPrices(stack, step.usd, new Date(step.sourceAt ?? stack.clock.now()));
@@ -76,7 +83,7 @@ export class ScenarioPlayer {
       case 'sell': {
         const quote = await requestQuote(user, { ...step, side: step.do });
         await this.advanceTime(addSeconds(stack.clock.now(), step.waitS ?? 0));
-        return (await confirmQuote(this.user, quote)).resting ? { outcome: 'pending' } : OK;
+        return (await confirmQuote(user, quote)).resting ? { outcome: 'pending' } : OK;
       }
       case 'save':
       case 'unsave':

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { createInterface } from 'node:readline';
 
+import { findFreePort } from './free-port';
 import { waitUntil } from './wait-until';
 
 export type ServerProcess = {
@@ -24,14 +24,6 @@ type ServerProcessOptions = {
 };
 
 const HOST = '127.0.0.1';
-
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, HOST);
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 function isServerReady(url: string): Promise<boolean> {
   return fetch(`${url}/ready`, { method: 'HEAD' }).then(

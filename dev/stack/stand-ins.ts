@@ -38,7 +38,7 @@ export type StandInOptions = {
   storage?: Storage;
 };
 
-async function createScratchStorage(): Promise<Storage> {
+export async function createScratchStorage(): Promise<Storage> {
   return {
     databaseUrl: await createScratchDatabase(),
     directory: await mkdtemp(join(tmpdir(), 'onefold-')),

@@ -1,9 +1,8 @@
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { createServer } from 'node:net';
 import path from 'node:path';
 import { chromium } from 'playwright-core';
 
+import { findFreePort } from '@dev/stack/free-port';
 import { startStack } from '@dev/stack/stack';
 
 import { openAppPage } from './browser-page.js';
@@ -34,15 +33,6 @@ export function launchChromium() {
   return chromium.launch({ executablePath: findChromium(), args: CHROMIUM_FLAGS });
 }
 
-// Passkeys are bound to APP_ORIGIN, so the port must be known before the server starts.
-async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
-
 /** Starts Chromium and a stack that serves the production web bundle. Takes the options of `startStack`. */
 export async function startBrowserStack(
   { environment, ...options } = {},
@@ -52,6 +42,7 @@ export async function startBrowserStack(
   if (!existsSync(path.join(webDirectory, 'index.html'))) {
     throw new Error(`${webDirectory} has no index.html. Run "npm run build:web" first.`);
   }
+  // Passkeys are bound to APP_ORIGIN, so the port must be known before the server starts.
   const port = await findFreePort();
   const stack = await createStack({
     ...options,

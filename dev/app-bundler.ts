@@ -1,0 +1,46 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+
+import type { StopFunction } from '@server/feature';
+
+import { APP_PORT, APP_URL } from './ports';
+import { waitUntil } from './stack/wait-until';
+
+export type AppBundler = { waitUntilBundled(): Promise<void>; stop: StopFunction };
+
+const APP_DIRECTORY = new URL('app', import.meta.url);
+const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** Requests the page's script, so that Metro builds it before a browser asks for it. */
+async function buildWebBundle(): Promise<void> {
+  const page = await waitUntil('Metro answers', () => fetch(APP_URL).catch(() => undefined));
+  const [, scriptPath = ''] = /<script src="([^"]+)"/.exec(await page.text()) ?? [];
+  const response = await fetch(new URL(scriptPath, APP_URL));
+  const body = await response.text();
+  if (!response.ok) throw new Error(`Metro answered ${response.status} for ${scriptPath}: ${body}`);
+}
+
+/** Starts Metro on the dev entry point in dev/app. */
+export function startAppBundler(): AppBundler {
+  execFileSync('npx', ['--no', 'setup-skia-web', 'public'], { cwd: APP_DIRECTORY });
+  const child = spawn(
+    process.execPath,
+    [EXPO_CLI_PATH, 'start', '--localhost', '--port', String(APP_PORT)],
+    {
+      cwd: APP_DIRECTORY,
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_METRO_LAZY: '1' },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+  const exit = once(child, 'exit');
+  process.once('exit', () => child.kill());
+  const bundling = buildWebBundle();
+  return {
+    waitUntilBundled: () => bundling,
+    async stop() {
+      child.kill();
+      await exit;
+    },
+  };
+}
