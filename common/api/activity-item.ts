@@ -56,7 +56,7 @@ export const tradeActivitySchema = baseSchema.extend({
   resting: z.boolean(),
   /** The server placed the order to fund a card purchase. */
   autoSell: z.boolean(),
-  cancelReason: z.enum(['user', 'priceMoved', 'expired']).nullable(),
+  cancelReason: z.enum(['user', 'priceMoved', 'expired', 'passkeyRemoved']).nullable(),
   txHash: z.string().nullable(),
   createdAt: instantSchema,
   filledAt: instantSchema.nullable(),

@@ -2,11 +2,12 @@ import { fromUnixTime } from 'date-fns/fromUnixTime';
 
 import { ApiError } from '@common/api/api-error';
 import type { Quantity } from '@common/money';
+import type { PublicKey } from '@common/signed-actions';
 import type { UserTransaction } from '@server/ledger/user-transaction';
 
 import { buildContractAuthorization, type ActionCall } from './account-calls';
 import type { SignedAction } from './action-types';
-import { findAction, insertAction, updateAction } from './actions.repository';
+import { findAction, insertAction, listActions, updateAction } from './actions.repository';
 import type { StoredAction } from './chain.schema';
 import { encodeRelayCall } from './relay-calls';
 
@@ -77,6 +78,18 @@ export async function storeAction(
   signed: SignedAction,
 ): Promise<void> {
   await saveAction(transaction, referenceId, buildActionCall(signed), 'stored');
+}
+
+/** Returns the `referenceId` of each action that `storeAction` still keeps and that `signer` signed. */
+export async function listStoredReferenceIds(
+  { db, user }: UserTransaction,
+  signer: PublicKey,
+): Promise<string[]> {
+  const actions = await listActions(db, user.id);
+  return actions
+    .filter(({ status }) => status === 'stored')
+    .filter(({ call }) => call.authorization.x === signer.x && call.authorization.y === signer.y)
+    .map(({ referenceId }) => referenceId);
 }
 
 /** Does nothing if the action is already being revoked, as after a direct exit. */

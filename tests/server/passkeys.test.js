@@ -107,6 +107,14 @@ test("another account's passkey cannot be added", async () => {
   await assert.rejects(addPasskey(await signUpUser(stack), passkey), { code: 'conflict' });
 });
 
+test('a repeated addition returns the passkey that the first one added', async () => {
+  const user = await signUpUser(stack);
+  const sendTwice = (key, input) =>
+    user.sendRequest(key, input).then(() => user.sendRequest(key, input));
+  const repeatedItem = await addPasskey({ ...user, sendRequest: sendTwice }, createPasskey());
+  assert.deepEqual((await listPasskeys(user)).slice(1), [repeatedItem]);
+});
+
 test('concurrent additions stop at the limit', async () => {
   const user = await signUpUser(stack);
   const results = await Promise.allSettled(

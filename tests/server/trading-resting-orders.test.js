@@ -4,8 +4,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { getNextMarketOpen } from '@common/market-hours';
+import { signInUser } from '@dev/client/api-user';
+import { addPasskey, removePasskey } from '@dev/client/passkey-actions';
 import { publishPrices } from '@dev/client/price-actions';
 import { confirmQuote, placeOrder, requestQuote } from '@dev/client/trading-actions';
+import { createSoftwarePasskey } from '@dev/passkeys/software-passkey';
 import { reconcileLedger } from '@server/chain/reconciler';
 
 import { assertFields } from '../support/assert-fields.js';
@@ -164,6 +167,26 @@ test('a cancelled order is released once, and does not fill at the open', async 
     cancelReason: 'user',
   });
   assertFields(await getPosition(user, 'AAPL'), { quantity: '1', spendableUsd: '200.00' });
+});
+
+test('removing a passkey cancels and releases only the resting orders that it signed', async () => {
+  const user = await createTraderAtClose();
+  const secondPasskey = createSoftwarePasskey({ origin: stack.appOrigin });
+  const secondItem = await addPasskey(user, secondPasskey);
+  await stack.waitUntilIdle();
+  const firstOrder = await placeOrder(user, SALE);
+  const secondOrder = await placeOrder(await signInUser(stack, secondPasskey), BUY);
+
+  await removePasskey(user, secondItem);
+
+  assertFields(await waitForOrder(stack, user, secondOrder), {
+    status: 'cancelled',
+    cancelReason: 'passkeyRemoved',
+  });
+  assertFields(await getPosition(user, 'AAPL'), {
+    spendableUsd: '200.00',
+    pendingOrders: [firstOrder],
+  });
 });
 
 test('a filled order cannot be cancelled', async () => {

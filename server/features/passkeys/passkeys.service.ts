@@ -24,6 +24,7 @@ import {
   readChallenge,
   verifyRegistration,
 } from '@server/features/accounts/webauthn';
+import { cancelOrdersOfRemovedPasskey } from '@server/features/trading/resting-orders';
 import type { Callers, RouteRequest } from '@server/http/route-handlers';
 import type { UserTransaction } from '@server/ledger/user-transaction';
 
@@ -72,13 +73,17 @@ export async function addPasskey(
   { passkeyId, body: { label, registration, authorization } }: RouteRequest<'POST /passkeys'>,
 ): Promise<PasskeyItem> {
   const { context, db, user, now } = transaction;
+  const passkeys = await listPasskeys(db, user.id);
+  // A retry after a lost response gets the passkey that it added.
+  const addedPasskey = passkeys.find(({ credentialId }) => credentialId === registration.id);
+  if (addedPasskey) return serializePasskey(addedPasskey, passkeyId);
+
   const issued = await consumeChallenge(db, readChallenge(registration), 'addPasskey', now);
   if (issued?.userHandle !== user.id) throw createPasskeyError();
   const credential = await verifyRegistration(context.settings, registration, issued.challenge);
   const action = buildAddPasskeyAction(credential.publicKey);
   const signedAction = await authorizeAction(transaction, action, authorization);
 
-  const passkeys = await listPasskeys(db, user.id);
   requireBelowLimit(passkeys);
   const pendingActionId = randomUUID();
   const passkey: Passkey = {
@@ -124,6 +129,7 @@ export async function removePasskey(
   const changes = { status: 'removing', pendingActionId: randomUUID() } as const;
   await updatePasskey(db, passkey.id, changes);
   await endSessions(db, user.id, { passkeyId: passkey.id });
+  await cancelOrdersOfRemovedPasskey(transaction, passkey.publicKey);
   await submitAction(transaction, changes.pendingActionId, signedAction);
   await publishAccountChange(db, user.id);
   return serializePasskey({ ...passkey, ...changes }, passkeyId);

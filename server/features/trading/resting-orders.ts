@@ -3,9 +3,14 @@ import type { Asset } from '@common/api/assets.api';
 import { getMarketOpenTime } from '@common/market-hours';
 import type { Price } from '@common/money';
 import { isPriceStale } from '@common/price-freshness';
+import type { PublicKey } from '@common/signed-actions';
 import { getBuyAmount, getLimitPrice, repriceTrade } from '@common/trade-action';
 import { getAsset } from '@server/catalogue';
-import { relayStoredAction, revokeAction } from '@server/chain/actions.service';
+import {
+  listStoredReferenceIds,
+  relayStoredAction,
+  revokeAction,
+} from '@server/chain/actions.service';
 import type { ServerContext } from '@server/context';
 import type { Executor } from '@server/database/client';
 import { findLatestPrices } from '@server/features/prices/prices.repository';
@@ -95,4 +100,15 @@ export async function cancelOrder(
   if (order.state === 'resting') return revokeOrder(transaction, order, 'user');
   if (order.cancelReason) return serializeOrder(transaction.context.catalogue, order);
   throw new ApiError('conflict', 'This order can no longer be cancelled.');
+}
+
+/** The contract refuses a swap whose passkey is gone, so its reservation need not wait for the open. */
+export async function cancelOrdersOfRemovedPasskey(
+  transaction: UserTransaction,
+  publicKey: PublicKey,
+): Promise<void> {
+  for (const orderId of await listStoredReferenceIds(transaction, publicKey)) {
+    const order = await getOrder(transaction.db, transaction.user.id, orderId);
+    await revokeOrder(transaction, order, 'passkeyRemoved');
+  }
 }
