@@ -19,6 +19,8 @@ const activityQuerySchema = pageQuerySchema.extend({
   filter: activityFilterSchema.default('all'),
   symbol: symbolSchema.optional(),
   category: spendingCategorySchema.optional(),
+  /** Selects the cashback and refunds of one purchase. */
+  purchaseId: z.uuid().optional(),
   /** Inclusive. */
   from: instantInputSchema.optional(),
   /** Exclusive. */

@@ -5,6 +5,9 @@ import { decimalSchema, quantityInputSchema, symbolSchema } from './fields';
 import type { RouteDefinitions } from './route-definition';
 import { authorizationSchema } from './webauthn';
 
+/** Checked by `createRecipientSchema`, which needs the user and the catalogue. */
+const recipientTextSchema = z.string().max(200, 'This is too long to be an address.');
+
 const withdrawalQuoteSchema = z.object({
   symbol: z.string(),
   /** What the recipient receives. */
@@ -20,8 +23,7 @@ const withdrawalRequestSchema = z.object({
   qty: quantityInputSchema,
   /** The quote's fee, which is part of the signed action. */
   feeQty: z.string().regex(/^\d{1,18}(\.\d{1,18})?$/, 'Use the feeQty of the quote.'),
-  /** Checked by `createRecipientSchema`, which needs the user and the catalogue. */
-  to: z.string().max(200, 'This is too long to be an address.'),
+  to: recipientTextSchema,
   authorization: authorizationSchema,
 });
 
@@ -36,6 +38,7 @@ export const withdrawalRoutes = {
         [quantityInputSchema, z.literal('all')],
         'Enter an amount above zero, with at most 18 decimals.',
       ),
+      to: recipientTextSchema.optional(),
     }),
     response: withdrawalQuoteSchema,
   },

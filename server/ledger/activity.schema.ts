@@ -40,6 +40,9 @@ export const activities = pgTable(
     index('activities_fee_index')
       .on(userId, at, sequence)
       .where(sql`has_fee`),
+    index('activities_purchase_index')
+      .on(userId, sql`(item ->> 'purchaseId')`, at, sequence)
+      .where(sql`item ->> 'purchaseId' is not null`),
     index('activities_recent_index')
       .on(userId, at, sequence)
       .where(sql`activity_group <> 'interest'`),

@@ -67,11 +67,12 @@ export function listActivity(
   userId: string,
   query: ActivityQuery,
 ): Promise<ActivityPage> {
-  const { filter, symbol, category, from, to } = query;
+  const { filter, symbol, category, purchaseId, from, to } = query;
   const condition = and(
     buildFilterCondition(filter),
     symbol ? eq(activities.symbol, symbol) : undefined,
     category ? eq(activities.category, category) : undefined,
+    purchaseId ? sql`${activities.item} ->> 'purchaseId' = ${purchaseId}` : undefined,
     from ? gte(activities.at, new Date(from)) : undefined,
     to ? lt(activities.at, new Date(to)) : undefined,
   );

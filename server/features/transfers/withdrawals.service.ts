@@ -3,6 +3,7 @@ import type { Hash } from 'viem';
 
 import type { ActivityOfKind } from '@common/api/activity-item';
 import { ApiError } from '@common/api/api-error';
+import type { ParsedRouteInput } from '@common/api/route-table';
 import type { WithdrawalQuote, WithdrawalRequest } from '@common/api/withdrawals.api';
 import { serializeDecimal } from '@common/decimal';
 import { serializeUsd, type Quantity } from '@common/money';
@@ -46,8 +47,9 @@ async function checkWithdrawal(
 
 export async function quoteWithdrawal(
   transaction: UserTransaction,
-  { symbol, qty }: Pick<WithdrawalRequest, 'symbol' | 'qty'>,
+  { symbol, qty, to }: ParsedRouteInput<'POST /withdrawals/quote'>['body'],
 ): Promise<WithdrawalQuote> {
+  if (to !== undefined) parseWithdrawalRecipient(transaction, to);
   const asset = getAsset(transaction.context.catalogue, symbol);
   const enteredQuantity = qty === 'all' ? undefined : parseWithdrawalQuantity(asset, qty, 'qty');
   const terms = await getWithdrawalTerms(transaction, asset);
