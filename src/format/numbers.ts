@@ -14,7 +14,7 @@ export type UsdAmount = string | Cents;
 export type Sign = -1 | 0 | 1;
 
 const MINUS_SIGN = '−';
-const SIGN_PREFIXES = { [-1]: MINUS_SIGN, 0: '', 1: '+' };
+export const SIGN_PREFIXES = { [-1]: MINUS_SIGN, 0: '', 1: '+' };
 const PERCENT_FRACTION_DIGITS = 2;
 const SIGNIFICANT_DIGITS = 4;
 const QUANTITY_FRACTION_DIGITS = 6;
