@@ -17,6 +17,7 @@ import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
+import { ConfirmDialog } from './confirm-dialog';
 import { IconButton } from './icon-button';
 import { SCROLL_VIEW_PROPS } from './screen';
 
@@ -25,6 +26,8 @@ type BottomSheetProps = {
   onClose(): void;
   /** Stops the user from closing the sheet, such as while a write is pending. */
   isLocked?: boolean;
+  /** Asks before the user closes the sheet. */
+  hasUnsavedInput?: boolean;
   /** Stays visible above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -38,12 +41,14 @@ export function BottomSheet({
   title,
   onClose,
   isLocked,
+  hasUnsavedInput,
   footer,
   children,
 }: BottomSheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
 
@@ -53,7 +58,8 @@ export function BottomSheet({
 
   function closeSheet(): void {
     if (isLocked) return;
-    if (isMotionReduced) onClose();
+    if (hasUnsavedInput) setIsConfirmingDiscard(true);
+    else if (isMotionReduced) onClose();
     else
       Animated.timing(progress, { ...SLIDE_TIMING, toValue: 0, duration: 160 }).start(() =>
         onClose(),
@@ -113,6 +119,17 @@ export function BottomSheet({
           {Boolean(footer) && <View style={[styles.section, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          title="Discard your changes?"
+          message="They haven’t been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          isDestructive
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </Modal>
   );
 }
