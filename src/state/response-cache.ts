@@ -16,6 +16,7 @@ const CACHED_ROUTES: readonly RouteKey[] = [
   'GET /card',
   'GET /dashboard',
   'GET /me',
+  'GET /positions/:symbol',
   'GET /prices',
   'GET /savings',
 ];
