@@ -19,6 +19,8 @@ type QueryViewProps<Data> = {
   skeleton: ReactNode;
   /** When the data was last current. The default is when it was received. */
   asOf?: Instant;
+  /** Set it to false if another read on the screen already shows the badge. */
+  hasOfflineBadge?: boolean;
   children(data: Data): ReactNode;
 };
 
@@ -27,6 +29,7 @@ export function QueryView<Data>({
   query,
   skeleton,
   asOf,
+  hasOfflineBadge = true,
   children,
 }: QueryViewProps<Data>): ReactNode {
   const { data, dataUpdatedAt, error, errorUpdateCount } = query;
@@ -47,7 +50,9 @@ export function QueryView<Data>({
   const isOutdated = isOffline || isTransientError(error);
   return (
     <>
-      {isOutdated && updatedAt !== undefined && <OfflineBadge asOf={updatedAt} />}
+      {hasOfflineBadge && isOutdated && updatedAt !== undefined && (
+        <OfflineBadge asOf={updatedAt} />
+      )}
       {children(data)}
     </>
   );
