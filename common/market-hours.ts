@@ -24,6 +24,11 @@ export function isMarketOpen(kind: AssetKind, at: Date): boolean {
   return getMarketOpenTime(kind, at) !== undefined;
 }
 
+/** Returns whether the market has a session on the UTC day of `at`. */
+export function isTradingDay(kind: AssetKind, at: Date): boolean {
+  return kind !== 'stock' || getSessionOfDay(at.getTime()) !== null;
+}
+
 /** Returns the start of the first session after `at`, or `at` for a market that never closes. */
 export function getNextMarketOpen(kind: AssetKind, at: Date): Date {
   if (kind !== 'stock') return at;

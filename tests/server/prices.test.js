@@ -139,6 +139,16 @@ test('after each batch, in any order, an instant has the last price from strictl
   );
 });
 
+test("just after Monday's open, a stock's day reaches back into Friday's session", async () => {
+  await stack.advanceTime(new Date('2026-06-08T13:45:00Z'));
+  const history = generateHistory(getInstant(-5 * MINUTES_PER_DAY), getInstant(0), getInstant(0));
+  await publishBatches([...history].filter((tick) => tick.symbol === 'AAPL'));
+
+  const { candles } = await getCandleSeries('AAPL', '1d');
+  assert.equal(candles[0].at, '2026-06-05T13:50:00.000Z');
+  assert.equal(candles.length, 78);
+});
+
 test('after a week, 5-minute closes are pruned and quarter-hour closes remain', async () => {
   const ticks = [createTick('100', -16), createTick('101', -11), createTick('102', -1)];
   const instants = [-15, -10, 0].map(getInstant);

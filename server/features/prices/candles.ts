@@ -3,6 +3,8 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { AssetKind } from '@common/api/assets.api';
 import type { CandleRange } from '@common/api/prices.api';
 import { getMaximum, getMinimum } from '@common/decimal';
+import { RANGE_DAY_COUNTS } from '@common/history-ranges';
+import { isTradingDay } from '@common/market-hours';
 
 import type { Candle, Tick } from './prices.schema';
 
@@ -27,6 +29,12 @@ const STOCK_CHART_INTERVALS = { '1d': 5, '7d': 30, '30d': 120, '90d': 1440 };
 
 export function getChartIntervalMinutes(kind: AssetKind, range: CandleRange): number {
   return (kind === 'stock' ? STOCK_CHART_INTERVALS : ALL_HOURS_CHART_INTERVALS)[range];
+}
+
+/** One day reaches back to the previous trading day, so that it is full after a weekend or holiday. */
+export function getChartStart(kind: AssetKind, range: CandleRange, end: Date): Date {
+  const start = new Date(end.getTime() - RANGE_DAY_COUNTS[range] * millisecondsInDay);
+  return range === '1d' && !isTradingDay(kind, start) ? getChartStart(kind, range, start) : start;
 }
 
 export function getCandleStart(instant: Date, intervalMinutes: number): Date {

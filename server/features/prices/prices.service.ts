@@ -2,12 +2,11 @@ import { subHours } from 'date-fns/subHours';
 
 import type { Asset } from '@common/api/assets.api';
 import type { CandleRange, CandleSeries, PriceTick } from '@common/api/prices.api';
-import { RANGE_DAY_COUNTS } from '@common/history-ranges';
 import { calculatePercent, CASH_SYMBOL, serializePrice } from '@common/money';
 import { getAsset, type Catalogue } from '@server/catalogue';
 import type { ServerContext } from '@server/context';
 
-import { CANDLE_INTERVALS, getChartIntervalMinutes } from './candles';
+import { CANDLE_INTERVALS, getChartIntervalMinutes, getChartStart } from './candles';
 import { deleteCandlesBefore, listCandlesAfter } from './candles.repository';
 import { findLatestPrice, listDailyChanges, type DailyPriceChange } from './prices.repository';
 
@@ -44,11 +43,12 @@ export async function getCandleSeries(
   symbol: string,
   range: CandleRange,
 ): Promise<CandleSeries> {
-  const intervalMinutes = getChartIntervalMinutes(getAsset(catalogue, symbol).kind, range);
+  const { kind } = getAsset(catalogue, symbol);
+  const intervalMinutes = getChartIntervalMinutes(kind, range);
   const latest = await findLatestPrice(database, symbol);
   if (!latest) return { intervalMinutes, candles: [] };
 
-  const rangeStart = subHours(latest.sourceAt, RANGE_DAY_COUNTS[range] * HOURS_PER_DAY);
+  const rangeStart = getChartStart(kind, range, latest.sourceAt);
   const candles = await listCandlesAfter(database, symbol, intervalMinutes, rangeStart);
   return {
     intervalMinutes,
