@@ -1,0 +1,88 @@
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue, useEffect, useSyncExternalStore, type ComponentProps } from 'react';
+import { useStore } from 'zustand';
+
+import type { QueryView } from '@/components/query-view';
+import { useApiQuery } from '@/hooks/use-api-query';
+import { useIsOffline } from '@/state/connection-store';
+import { usePreference } from '@/state/preferences-store';
+import { usePriceStore } from '@/state/price-store';
+import { findCachedResponse, responseCacheStore } from '@/state/response-cache';
+import { getServerTime } from '@/state/server-time';
+import type { Dashboard } from '@common/api/dashboard.api';
+import { HISTORY_RANGES } from '@common/history-ranges';
+import { repriceBalances, repriceDashboard, type TicksBySymbol } from '@common/reprice';
+
+/** Unless the selected range is `ready`, the data is that of another range. */
+export type RangeStatus = 'ready' | 'loading' | 'unavailable';
+
+type DashboardQuery = ComponentProps<typeof QueryView<Dashboard>>['query'] & {
+  rangeStatus: RangeStatus;
+};
+
+// Every client has the same `nextPointAt`, so the reads are spread over a few seconds after it.
+const MIN_READ_DELAY_MS = 1000;
+const READ_JITTER_MS = 3000;
+
+function getReadDelayMs(nextPointAt: string): number {
+  const remainingMs = Math.max(Date.parse(nextPointAt) - getServerTime().getTime(), 0);
+  return remainingMs + MIN_READ_DELAY_MS + Math.random() * READ_JITTER_MS;
+}
+
+function findNewestDashboard(): Dashboard | undefined {
+  const [newest] = HISTORY_RANGES.flatMap(
+    (range) => findCachedResponse('GET /dashboard', { query: { range } }) ?? [],
+  ).sort((left, right) => right.receivedAt - left.receivedAt);
+  return newest?.response;
+}
+
+function haveEqualTotals(left: Dashboard, right: Dashboard, ticks: TicksBySymbol): boolean {
+  return repriceBalances(left, ticks).totalUsd === repriceBalances(right, ticks).totalUsd;
+}
+
+function skipSubscription(): () => void {
+  return () => {};
+}
+
+/** A tick renders at low priority, so that it yields to scrubbing, and only on the focused screen. */
+function useTicks(): TicksBySymbol {
+  const { subscribe, getState } = usePriceStore;
+  const isFocused = useIsFocused();
+  return useDeferredValue(useSyncExternalStore(isFocused ? subscribe : skipSubscription, getState));
+}
+
+/**
+ * Reads the remembered range and values it at live prices. The newest response of any range takes
+ * its place while it is missing, and while a cached copy with an outdated total is read again.
+ */
+export function useDashboard(): DashboardQuery {
+  const range = usePreference('dashboardRange');
+  const { data, dataUpdatedAt, error, errorUpdateCount, isFetching, refetch } = useApiQuery(
+    'GET /dashboard',
+    { query: { range } },
+  );
+  const newest = useStore(responseCacheStore, findNewestDashboard);
+  const ticks = useTicks();
+  const isOffline = useIsOffline();
+
+  const nextPointAt = data?.nextPointAt;
+  useEffect(() => {
+    if (!nextPointAt) return undefined;
+    const timer = setTimeout(() => void refetch(), getReadDelayMs(nextPointAt));
+    return () => clearTimeout(timer);
+  }, [nextPointAt, dataUpdatedAt, refetch]);
+
+  const isResponseExpected = isFetching && !isOffline;
+  const isOutdated = data && newest && !haveEqualTotals(data, newest, ticks);
+  const dashboard = !data || (isOutdated && isResponseExpected) ? newest : data;
+  const substituteStatus = isResponseExpected ? 'loading' : 'unavailable';
+  return {
+    data: dashboard && repriceDashboard(dashboard, ticks),
+    rangeStatus: dashboard?.range === range ? 'ready' : substituteStatus,
+    dataUpdatedAt,
+    error,
+    errorUpdateCount,
+    isFetching,
+    refetch,
+  };
+}
