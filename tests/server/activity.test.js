@@ -8,6 +8,7 @@ import { moveSavings } from '@dev/client/savings-actions';
 import { placeOrder } from '@dev/client/trading-actions';
 import { depositAsset } from '@dev/client/transfer-actions';
 
+import { createCardholder } from '../support/cardholder.js';
 import { START_TIME, startTestStack } from '../support/test-stack.js';
 
 const TRADE_TIME = addMinutes(START_TIME, 5);
@@ -46,4 +47,18 @@ test('a period includes its start and excludes its end', async () => {
 
 test('transfers are deposits, withdrawals and savings moves', async () => {
   assert.deepEqual(await listAmounts({}, 'GET /transfers'), ['3.00', '2.00', '1.00', '100.00']);
+});
+
+test('purchaseId selects the cashback and refunds of that purchase only', async () => {
+  const { user: cardholder, terminal } = await createCardholder(stack, { usd: '100' });
+  await terminal.clear({ ref: 'other', usd: '10' });
+  await terminal.clear({ ref: 'refunded', usd: '50' });
+  await terminal.refund({ ref: 'refunded', usd: '20' });
+  const latest = await cardholder.sendRequest('GET /activity', { query: { limit: 1 } });
+  const query = { purchaseId: latest.items[0].purchaseId };
+  const { items } = await cardholder.sendRequest('GET /activity', { query });
+  assert.deepEqual(
+    items.map((item) => item.amountUsd),
+    ['-0.20', '20.00', '0.50'],
+  );
 });

@@ -145,6 +145,15 @@ describe('a withdrawal', () => {
     }
   });
 
+  test("is refused at the quote for one of the operator's contracts", async () => {
+    const user = await createFundedUser(stack, { USDC: '100' });
+    const body = { symbol: 'USDC', qty: '10', to: computeDeskAddress(chain.catalogue) };
+    await assert.rejects(user.sendRequest('POST /withdrawals/quote', { body }), {
+      code: 'invalid',
+      field: 'to',
+    });
+  });
+
   test('of cash is refused with a fraction of a cent', async () => {
     const user = await createFundedUser(stack, { USDC: '100' });
     await assert.rejects(postWithdrawal(user, await signRequest(user, { qty: '1.001' })), {

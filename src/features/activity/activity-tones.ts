@@ -2,7 +2,7 @@ import type { Tone } from '@/constants/theme';
 
 import type { ActivityDescription, MoneyDirection } from './describe-activity';
 
-type ActivityTones = { iconTone: Tone; amountTone: Tone };
+type ActivityTones = { iconTone: Tone; amountTone?: Tone };
 
 const DIRECTION_TONES: Record<MoneyDirection, Tone> = {
   in: 'gain',
@@ -15,5 +15,5 @@ export function getActivityTones({ direction, status }: ActivityDescription): Ac
     return { iconTone: 'quiet', amountTone: 'quiet' };
   }
   const isReceived = direction === 'in' && status.state === 'complete';
-  return { iconTone: DIRECTION_TONES[direction], amountTone: isReceived ? 'gain' : 'ink' };
+  return { iconTone: DIRECTION_TONES[direction], amountTone: isReceived ? 'gain' : undefined };
 }

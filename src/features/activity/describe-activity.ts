@@ -1,5 +1,12 @@
 import type { IconName } from '@/constants/icons';
-import { formatQuantity, formatUsd, getSign, removeMinusSign } from '@/format/numbers';
+import {
+  formatQuantity,
+  formatUsd,
+  getSign,
+  removeMinusSign,
+  SIGN_PREFIXES,
+  type Sign,
+} from '@/format/numbers';
 import type { Activity, ActivityOfKind } from '@common/api/activity-item';
 import { CASH_SYMBOL } from '@common/money';
 
@@ -19,13 +26,15 @@ type KindDescription = {
 /** Only `amount` and `quantity` hold figures that "hide amounts" must mask. */
 export type ActivityDescription = KindDescription & {
   status: ActivityStatus;
+  /** Whether the item adds to the total or takes from it. */
+  sign: Sign;
   /** In dollars, or in units for a deposit that has no price yet. */
   amount: string;
   /** The units behind `amount`, for an asset other than cash. */
   quantity?: string;
 };
 
-const DIRECTION_SIGNS: Record<MoneyDirection, string> = { in: '+', out: '−', internal: '' };
+const DIRECTION_SIGNS: Record<MoneyDirection, Sign> = { in: 1, out: -1, internal: 0 };
 const ORDER_VERBS = { buy: 'Buy', sell: 'Sell' };
 const FILLED_ORDER_VERBS = { buy: 'Bought', sell: 'Sold' };
 
@@ -100,6 +109,6 @@ export function describeActivity(activity: Activity): ActivityDescription {
   const status = getActivityStatus(activity);
   const { amount, quantity } = formatAmounts(activity);
   const movesMoney = status.state === 'pending' || status.state === 'complete';
-  const sign = movesMoney ? DIRECTION_SIGNS[description.direction] : '';
-  return { ...description, status, amount: `${sign}${amount}`, quantity };
+  const sign = movesMoney ? DIRECTION_SIGNS[description.direction] : 0;
+  return { ...description, status, sign, amount: `${SIGN_PREFIXES[sign]}${amount}`, quantity };
 }

@@ -25,9 +25,10 @@ type ActivityListProps = {
 };
 
 const SKELETON_ROW_COUNT = 6;
+const ROW_OVERLAP = 2;
 
-/** Within this distance of the top, a new item scrolls into view. Further down, the rows stay still. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: SPACING.xl };
+// Anchoring would follow the first row down the list when a filter is removed or a day begins.
+const SCROLL_ANCHORING = { disabled: true };
 
 function ListItem({ entry }: { entry: ListEntry }): ReactNode {
   const styles = useStyles();
@@ -99,8 +100,10 @@ const useStyles = createThemedStyles((palette) => ({
   spinner: { marginTop: SPACING.lg },
   day: { paddingTop: SPACING.md, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.xs },
   daySkeleton: { marginTop: SPACING.md, marginLeft: SPACING.xs },
-  // The rows of a day are separate cells that together draw one card.
+  // The rows of a day are separate cells that draw one card. They overlap to hide rounding gaps.
   row: {
+    marginBottom: -ROW_OVERLAP,
+    paddingBottom: ROW_OVERLAP,
     paddingHorizontal: SPACING.lg,
     borderLeftWidth: 1,
     borderRightWidth: 1,
