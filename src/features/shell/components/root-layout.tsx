@@ -14,6 +14,7 @@ import { useSessionStore } from '@/state/session-store';
 
 import { hideContentInAppSwitcher } from '../app-switcher';
 import { useIsHydrated } from '../use-is-hydrated';
+import { GestureRoot } from './gesture-root';
 import { SignedInStack } from './signed-in-stack';
 
 /** The other screens load after the first paint, so that they also open offline. */
@@ -44,7 +45,9 @@ export function RootLayout(): ReactNode {
   return (
     <QueryClientProvider client={queryClient}>
       <StatusBar style="auto" />
-      {token ? <SignedInStack key={token} token={token} /> : <WelcomeScreen />}
+      <GestureRoot>
+        {token ? <SignedInStack key={token} token={token} /> : <WelcomeScreen />}
+      </GestureRoot>
       <ToastHost />
     </QueryClientProvider>
   );
