@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { ServerContext } from './context';
 import type { Executor } from './database/client';
@@ -20,6 +22,7 @@ type JobOptions = {
 const WORKER_CONCURRENCY = 4;
 // A serial queue's backlog advances once per poll.
 const POLL_INTERVAL_MS = 100;
+const RESTART_DELAY_MS = 500;
 
 /** Enqueues a job in the caller's transaction, so it exists exactly when the transaction commits. */
 export async function enqueueJob(
@@ -47,16 +50,14 @@ function createTask(context: ServerContext, name: string, handler: JobHandler): 
   };
 }
 
-/** Runs `handlers` as their jobs arrive, and `runDueWork` every minute. */
-export function startJobRunner(
-  context: ServerContext,
-  handlers: JobHandlers & { runDueWork: JobHandler },
-): Promise<Runner> {
+function createRunner(context: ServerContext, handlers: JobHandlers): Promise<Runner> {
   return run({
     pgPool: context.database.$client,
     concurrency: WORKER_CONCURRENCY,
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
+    // Unbatched, a failure to record a job's outcome is an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(
       () => (level, message) => context.logger[level === 'error' ? 'error' : 'debug'](message),
     ),
@@ -67,4 +68,37 @@ export function startJobRunner(
       { task: 'runDueWork', match: '* * * * *', options: { maxAttempts: 1, jobKey: 'runDueWork' } },
     ]),
   });
+}
+
+/** Resolves once `runner` has stopped, by itself or because `signal` aborted. */
+async function waitUntilStopped(runner: Runner, signal: AbortSignal): Promise<void> {
+  await once(runner.events, 'stop', { signal }).catch(() => runner.stop());
+  await runner.promise;
+}
+
+/** Runs `handlers` as their jobs arrive, and `runDueWork` every minute. Returns a function that stops it. */
+export async function startJobRunner(
+  context: ServerContext,
+  handlers: JobHandlers & { runDueWork: JobHandler },
+): Promise<() => Promise<void>> {
+  const stopController = new AbortController();
+  const { signal } = stopController;
+
+  // A runner stops for good when it fails to record a job's outcome, as on a dropped connection.
+  async function keepRunning(firstRunner: Runner): Promise<void> {
+    let runner: Runner | undefined = firstRunner;
+    while (runner || !signal.aborted) {
+      if (runner) await waitUntilStopped(runner, signal);
+      if (signal.aborted) return;
+      context.logger.warn('Restarting the job runner');
+      await sleep(RESTART_DELAY_MS);
+      runner = await createRunner(context, handlers).catch(() => undefined);
+    }
+  }
+
+  const running = keepRunning(await createRunner(context, handlers));
+  return () => {
+    stopController.abort();
+    return running;
+  };
 }

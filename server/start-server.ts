@@ -5,8 +5,9 @@ import { migrateDatabase } from './database/migrate';
 import type { StopFunction } from './feature';
 import { features } from './features/feature-list';
 import { createHttpApp } from './http/http-app';
-import { startJobRunner, type JobHandlers } from './jobs';
+import { enqueueJob, startJobRunner, type JobHandlers } from './jobs';
 import { createLogger } from './logger';
+import { runIndependently } from './run-independently';
 import type { Settings } from './settings';
 
 export type ServerParts = {
@@ -19,12 +20,8 @@ export type ServerParts = {
 export type RunningServer = { url: string; context: ServerContext; stop: StopFunction };
 
 /** Does all timed work that is due by the clock. One feature's failure does not skip the others. */
-export async function runDueWork(context: ServerContext): Promise<void> {
-  const errors: unknown[] = [];
-  for (const feature of features) {
-    await feature.runDueWork?.(context).catch((error: unknown) => errors.push(error));
-  }
-  if (errors.length > 0) throw errors[0];
+export function runDueWork(context: ServerContext): Promise<void> {
+  return runIndependently(features, (feature) => feature.runDueWork?.(context));
 }
 
 export async function startServer({
@@ -45,10 +42,9 @@ export async function startServer({
   try {
     await migrateDatabase(database);
     const jobHandlers: JobHandlers = Object.assign({}, ...features.map((feature) => feature.jobs));
-    const jobRunner = await startJobRunner(context, { ...jobHandlers, runDueWork });
-    stopFunctions.push(() => jobRunner.stop());
+    stopFunctions.push(await startJobRunner(context, { ...jobHandlers, runDueWork }));
     // Catches up after downtime without waiting for the next minute.
-    await jobRunner.addJob('runDueWork', {}, { maxAttempts: 1, jobKey: 'runDueWork' });
+    await enqueueJob(database, 'runDueWork', {}, { jobKey: 'runDueWork' });
     for (const feature of features) {
       if (feature.start) stopFunctions.push(await feature.start(context));
     }

@@ -35,9 +35,11 @@ const STACK_ENVIRONMENT = {
   RATE_LIMIT_PER_MINUTE: '1000000',
 };
 
-async function hasDueJobs({ database }: ServerContext): Promise<boolean> {
+/** A job that was locked before `startedAt` belongs to a killed server, and stays locked for hours. */
+async function hasDueJobs({ database }: ServerContext, startedAt: Date): Promise<boolean> {
   const { rowCount } = await database.execute(
-    sql`select from graphile_worker.jobs where locked_at is not null or (run_at <= now() and attempts < max_attempts)`,
+    sql`select from graphile_worker.jobs
+      where locked_at >= ${startedAt} or (locked_at is null and run_at <= now() and attempts < max_attempts)`,
   );
   return rowCount !== 0;
 }
@@ -47,6 +49,7 @@ export async function startStack({
   webDirectory,
   ...standInOptions
 }: StackOptions = {}): Promise<Stack> {
+  const startedAt = new Date();
   const standIns = await startStandIns(standInOptions);
   const clock = createSettableClock(standInOptions.startTime);
   const settings = parseSettings({ ...standIns.environment, ...STACK_ENVIRONMENT, ...environment });
@@ -62,9 +65,9 @@ export async function startStack({
     await waitUntil(
       'no job is due and the chain is idle',
       async () =>
-        !(await hasDueJobs(context)) &&
+        !(await hasDueJobs(context, startedAt)) &&
         (await advanceChain(context, standIns.chain)).isIdle &&
-        !(await hasDueJobs(context)),
+        !(await hasDueJobs(context, startedAt)),
     );
   }
 

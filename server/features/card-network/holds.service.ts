@@ -8,6 +8,7 @@ import { saveActivity } from '@server/ledger/activity.repository';
 import { postEntries } from '@server/ledger/post-entries';
 import { withUserLock } from '@server/ledger/user-lock';
 import type { UserTransaction } from '@server/ledger/user-transaction';
+import { runIndependently } from '@server/run-independently';
 
 import {
   getMessageState,
@@ -102,9 +103,10 @@ async function releaseLapsedHold(
 
 export async function releaseLapsedHolds(context: ServerContext): Promise<void> {
   const cutoff = new Date(context.clock.now().getTime() - HOLD_LIFETIME_MS);
-  for (const { userId, purchaseRef } of await listHoldsPlacedBy(context.database, cutoff)) {
-    await withUserLock(context, userId, (transaction) =>
+  const holds = await listHoldsPlacedBy(context.database, cutoff);
+  await runIndependently(holds, ({ userId, purchaseRef }) =>
+    withUserLock(context, userId, (transaction) =>
       releaseLapsedHold(transaction, purchaseRef, cutoff),
-    );
-  }
+    ),
+  );
 }

@@ -15,6 +15,7 @@ import { endSessions } from '@server/features/accounts/sessions.service';
 import { closeCard, issueCard } from '@server/features/card/card-issuing';
 import { withUserLock } from '@server/ledger/user-lock';
 import type { UserTransaction } from '@server/ledger/user-transaction';
+import { runIndependently } from '@server/run-independently';
 
 import { listBalanceBlockers, listBlockers } from './blockers';
 import {
@@ -45,9 +46,8 @@ async function reopenAccountIfFunded(transaction: UserTransaction): Promise<void
 }
 
 export async function reopenFundedAccounts(context: ServerContext): Promise<void> {
-  for (const userId of await listFundedUserIds(context.database)) {
-    await withUserLock(context, userId, reopenAccountIfFunded);
-  }
+  const userIds = await listFundedUserIds(context.database);
+  await runIndependently(userIds, (userId) => withUserLock(context, userId, reopenAccountIfFunded));
 }
 
 export async function getDeletionStatus(transaction: UserTransaction): Promise<DeletionStatus> {

@@ -6,6 +6,7 @@ import { getUser } from '@server/database/users.repository';
 import { endSessions } from '@server/features/accounts/sessions.service';
 import { withUserLock } from '@server/ledger/user-lock';
 import { getBalance, type UserTransaction } from '@server/ledger/user-transaction';
+import { runIndependently } from '@server/run-independently';
 
 import { listBlockers } from './blockers';
 import { deleteUser, findDeletionRequest, listUserIdsDueForErasure } from './deletion.repository';
@@ -39,10 +40,11 @@ async function eraseUserIfEmpty(context: ServerContext, userId: string): Promise
 }
 
 export async function eraseDueUsers(context: ServerContext): Promise<void> {
-  for (const userId of await listUserIdsDueForErasure(context.database, context.clock.now())) {
-    await eraseUserIfEmpty(context, userId).catch((error: unknown) => {
+  const userIds = await listUserIdsDueForErasure(context.database, context.clock.now());
+  await runIndependently(userIds, (userId) =>
+    eraseUserIfEmpty(context, userId).catch((error: unknown) => {
       const isAlreadyErased = error instanceof ApiError && error.code === 'not_found';
       if (!isAlreadyErased) throw error;
-    });
-  }
+    }),
+  );
 }

@@ -22,6 +22,7 @@ import {
   requireSpendable,
   type UserTransaction,
 } from '@server/ledger/user-transaction';
+import { runIndependently } from '@server/run-independently';
 
 import { listUserIdsWithInterestDue } from './savings.repository';
 
@@ -90,7 +91,6 @@ export function getSavings(context: ServerContext, userId: string): Promise<Savi
 
 /** Users without savings need no timed close: their next write closes their ended days. */
 export async function payDueInterest(context: ServerContext): Promise<void> {
-  for (const userId of await listUserIdsWithInterestDue(context.database, context.clock.now())) {
-    await withUserLock(context, userId, closeEndedDays);
-  }
+  const userIds = await listUserIdsWithInterestDue(context.database, context.clock.now());
+  await runIndependently(userIds, (userId) => withUserLock(context, userId, closeEndedDays));
 }
