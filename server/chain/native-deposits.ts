@@ -6,6 +6,7 @@ import type { Quantity } from '@common/money';
 import { NATIVE_TOKEN_ADDRESS } from '@common/signed-actions';
 
 import { listNativeBalances, type ChainAccount } from './accounts.repository';
+import { splitIntoBatches } from './batches';
 import type { ChainContext } from './chain-client';
 import { createDepositEvent, findAssetByToken } from './deposit-events';
 import type { IndexedEvent } from './event-types';
@@ -21,22 +22,36 @@ type Scan = {
   closingBalances: Map<string, Quantity>;
 };
 
-/** Searching whole blocks for a deposit's sender is costly, so it covers only the newest. */
-const SEARCHED_BLOCK_COUNT = 32n;
+/** Searching whole blocks for a deposit's sender is costly, so after a long outage it covers only the newest. */
+const SEARCHED_BLOCK_COUNT = 1000n;
+const CONCURRENT_BLOCK_REQUESTS = 8;
 /** Sorts a deposit before any log of its block, such as that of an exit which spends it. */
 const BEFORE_ALL_LOGS = -1;
 
-async function fetchRecentTransactions(
+/** Returns the transactions that send native coin straight to one of `recipients`, oldest first. */
+async function fetchRecentPayments(
   { client }: ChainContext,
+  recipients: ChainAccount[],
   { fromBlock, toBlock }: BlockRange,
 ): Promise<MinedTransaction[]> {
-  const transactions: MinedTransaction[] = [];
-  const firstBlock = getMaximum(fromBlock, toBlock - SEARCHED_BLOCK_COUNT + 1n);
-  for (let blockNumber = firstBlock; blockNumber <= toBlock; blockNumber++) {
-    const block = await client.getBlock({ blockNumber, includeTransactions: true });
-    transactions.push(...block.transactions.filter((transaction) => transaction.value > 0n));
+  const addresses = new Set(recipients.map(({ address }) => address.toLowerCase()));
+  async function fetchPayments(blockNumber: bigint): Promise<MinedTransaction[]> {
+    const { transactions } = await client.getBlock({ blockNumber, includeTransactions: true });
+    return transactions.filter(
+      ({ to, value }) => to && value > 0n && addresses.has(to.toLowerCase()),
+    );
   }
-  return transactions;
+
+  const firstBlock = getMaximum(fromBlock, toBlock - SEARCHED_BLOCK_COUNT + 1n);
+  const blockNumbers = Array.from(
+    { length: Number(toBlock - firstBlock) + 1 },
+    (_, offset) => firstBlock + BigInt(offset),
+  );
+  const payments: MinedTransaction[][] = [];
+  for (const batch of splitIntoBatches(blockNumbers, CONCURRENT_BLOCK_REQUESTS)) {
+    payments.push(...(await Promise.all(batch.map(fetchPayments))));
+  }
+  return payments.flat();
 }
 
 /** Splits `surplus` into one deposit per direct payment, and one for the rest. */
@@ -87,7 +102,7 @@ export async function findNativeDeposits(
   const asset = findAssetByToken(context.catalogue, NATIVE_TOKEN_ADDRESS);
   if (!asset || recipients.length === 0) return [];
 
-  const transactions = await fetchRecentTransactions(context, range);
+  const transactions = await fetchRecentPayments(context, recipients, range);
   const deposits: IndexedEvent[] = [];
   for (const recipient of recipients) {
     deposits.push(...(await attributeSurplus(context, asset, recipient, transactions, range)));

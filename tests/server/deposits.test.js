@@ -143,3 +143,19 @@ test('deposits are found after more blocks than the node keeps state for', async
   await depositAsset(stack, user, 'USDC', '5');
   assertFields(await getBalances(user), { totalUsd: '2005.00' });
 });
+
+test('ETH deposits made while the server was down each keep their own item', async () => {
+  const user = await signUpUser(stack);
+  const firstHash = await chain.sendAsset('ETH', getAccountAddress(user), '1');
+  const secondHash = await chain.sendAsset('ETH', getAccountAddress(user), '2');
+  await chain.mineBlocks(100);
+  await stack.waitUntilIdle();
+
+  assert.deepEqual(
+    (await listTransfers(user)).map(({ qty, txHash }) => [qty, txHash]),
+    [
+      ['2', secondHash],
+      ['1', firstHash],
+    ],
+  );
+});
