@@ -81,6 +81,11 @@ export async function createHttpApp(
   app.addHook('onRequest', async (_request, reply) => {
     reply.headers({ 'cache-control': 'no-store', [SERVER_TIME_HEADER]: clock.now().getTime() });
   });
+  // Closing ends idle connections only. A busy one would be kept alive and delay the shutdown.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (!app.server.listening) reply.header('connection', 'close');
+    done();
+  });
 
   await app.register(helmet, {
     contentSecurityPolicy: { directives: CONTENT_SECURITY_DIRECTIVES },
