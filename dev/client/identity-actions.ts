@@ -25,13 +25,17 @@ export function createStaffClient(target: Pick<ServerTarget, 'url'>): SendReques
   return createClient(target, DEV_STAFF_TOKEN);
 }
 
+export async function buildIdentitySubmission(): Promise<IdentitySubmission> {
+  const photo = await createBlankPhoto();
+  return { ...DEFAULT_DETAILS, documentPhoto: photo, selfie: photo };
+}
+
 export async function submitIdentity(
   user: ApiUser,
   overrides: Partial<IdentitySubmission> = {},
 ): Promise<IdentityCase> {
-  const photo = await createBlankPhoto();
   return user.sendRequest('POST /kyc', {
-    body: { ...DEFAULT_DETAILS, documentPhoto: photo, selfie: photo, ...overrides },
+    body: { ...(await buildIdentitySubmission()), ...overrides },
   });
 }
 

@@ -4,12 +4,17 @@ import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ApiError, ERROR_STATUSES, type ErrorBody } from '@common/api/api-error';
 import { MAX_JSON_BODY_BYTES } from '@common/api/limits';
 
+/** Where a request body carries its passkey assertion. */
+const ASSERTION_PATHS = ['/assertion', '/authorization', '/authorization/assertion'];
+
 function describeError(error: FastifyError | ApiError): ErrorBody {
   if (error instanceof ApiError)
     return { code: error.code, message: error.message, field: error.field };
 
   const status = error.statusCode ?? ERROR_STATUSES.internal;
   const [issue] = hasZodFastifySchemaValidationErrors(error) ? error.validation : [];
+  if (issue && ASSERTION_PATHS.includes(issue.instancePath))
+    return { code: 'passkey_required', message: 'Passkey required' };
   if (issue?.message) {
     const field = issue.instancePath.slice(1).replaceAll('/', '.');
     return { code: 'invalid', message: issue.message, field: field || undefined };

@@ -33,10 +33,11 @@ export async function registerUser(
 ): Promise<SessionGrant> {
   const { database, settings, catalogue, clock } = context;
   const now = clock.now();
-  const issued = await consumeChallenge(database, readChallenge(registration), 'register', now);
+  const challenge = readChallenge(registration);
+  const credential = await verifyRegistration(settings, registration, challenge);
+  const issued = await consumeChallenge(database, challenge, 'register', now);
   if (!issued?.userHandle) throw createPasskeyError();
 
-  const credential = await verifyRegistration(settings, registration, issued.challenge);
   const user = {
     id: issued.userHandle,
     createdAt: now,
@@ -68,11 +69,14 @@ export async function signInUser(
   assertion: Assertion,
 ): Promise<SessionGrant> {
   const { database, settings, clock } = context;
-  const issued = await consumeChallenge(database, readChallenge(assertion), 'login', clock.now());
   const passkey = await findActivePasskey(database, assertion.id);
-  if (!issued || !passkey) throw createPasskeyError();
+  if (!passkey) throw createPasskeyError();
 
-  const { synced } = await verifyAssertion(settings, passkey, assertion, issued.challenge);
+  const challenge = readChallenge(assertion);
+  const { synced } = await verifyAssertion(settings, passkey, assertion, challenge);
+  const issued = await consumeChallenge(database, challenge, 'login', clock.now());
+  if (!issued) throw createPasskeyError();
+
   await updatePasskey(database, passkey.id, { synced, lastUsedAt: clock.now() });
   return grantSession(context, passkey);
 }

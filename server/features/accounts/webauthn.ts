@@ -97,6 +97,7 @@ export async function verifyRegistration(
     });
     if (!registrationInfo) throw createPasskeyError();
     const { id, publicKey } = registrationInfo.credential;
+    if (id !== registration.id) throw createPasskeyError();
     return {
       credentialId: id,
       publicKey: parsePublicKey(publicKey),
