@@ -9,3 +9,6 @@ export function getLazyScreen(name: ScreenName): ComponentType {
   // eslint-disable-next-line import/namespace -- TypeScript checks `name`.
   return screens[name];
 }
+
+/** For a component of the screen chunk that is not a screen, and so needs no placeholder. */
+export const getLazyComponent = getLazyScreen;

@@ -26,3 +26,10 @@ export function getLazyScreen(name: ScreenName): ComponentType {
     );
   };
 }
+
+export function getLazyComponent(name: ScreenName): ComponentType {
+  return function LazyComponent() {
+    const { exports: screens } = useScreenChunk();
+    return screens && createElement(screens[name]);
+  };
+}
