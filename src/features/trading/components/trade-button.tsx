@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import type { OrderSide } from '@common/api/activity-item';
+import type { Asset } from '@common/api/assets.api';
+import type { Position } from '@common/api/trading.api';
+
+import { SIDE_LABELS } from '../quote-terms';
+import { useOrderFlow } from '../use-order-flow';
+import { useTradeForm } from '../use-trade-form';
+import { TradeSheet } from './trade-sheet';
+
+export type TradeContext = { asset: Asset; assets: Asset[]; position: Position | undefined };
+
+type TradeButtonProps = TradeContext & { side: OrderSide; disabledReason: string | undefined };
+
+/** Holds its sheet's state, so that closing the sheet loses neither the amount nor an unconfirmed order. */
+export function TradeButton({
+  asset,
+  assets,
+  position,
+  side,
+  disabledReason,
+}: TradeButtonProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const form = useTradeForm(asset);
+  const request = form.amount
+    ? { symbol: asset.symbol, side, [form.unit]: form.amount }
+    : undefined;
+  const flow = useOrderFlow(assets, request, isOpen && disabledReason === undefined);
+
+  return (
+    <View style={styles.container}>
+      <Button
+        label={SIDE_LABELS[side]}
+        variant={side === 'buy' ? 'primary' : 'secondary'}
+        isDisabled={!position || disabledReason !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && position && (
+        <TradeSheet
+          asset={asset}
+          side={side}
+          position={position}
+          form={form}
+          flow={flow}
+          disabledReason={disabledReason}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });
