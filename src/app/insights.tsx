@@ -1,0 +1,3 @@
+import { getLazyScreen } from '@/chunks/lazy-screen';
+
+export default getLazyScreen('InsightsScreen');
