@@ -1,9 +1,10 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
+import { ConnectionError } from '@/api/backend';
 import { isTransientError } from '@/api/request-errors';
 import type { Instant } from '@/format/dates';
-import { useIsOffline } from '@/state/connection-store';
+import type { QueryState } from '@/hooks/combine-queries';
+import { useIsOffline, useIsReachable } from '@/state/connection-store';
 import { convertToServerTime } from '@/state/server-time';
 
 import { ErrorState } from './error-state';
@@ -11,10 +12,7 @@ import { OfflineBadge } from './offline-badge';
 import { SkeletonGroup } from './skeleton';
 
 type QueryViewProps<Data> = {
-  query: Pick<
-    UseQueryResult<Data>,
-    'data' | 'dataUpdatedAt' | 'error' | 'errorUpdateCount' | 'isFetching'
-  > & { refetch(): unknown };
+  query: QueryState<Data>;
   /** `Skeleton`s in the layout of the final content. */
   skeleton: ReactNode;
   /** When the data was last current. The default is when it was received. */
@@ -34,14 +32,19 @@ export function QueryView<Data>({
 }: QueryViewProps<Data>): ReactNode {
   const { data, dataUpdatedAt, error, errorUpdateCount } = query;
   const isOffline = useIsOffline();
+  const isReachable = useIsReachable();
   // A query without data clears its error while it retries, which would bring the skeleton back.
   const [lastError, setLastError] = useState(error);
   if (error && error !== lastError) setLastError(error);
 
   if (data === undefined) {
-    if (errorUpdateCount === 0) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
+    if (errorUpdateCount === 0 && isReachable) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
     return (
-      <ErrorState error={lastError} onRetry={() => query.refetch()} isRetrying={query.isFetching} />
+      <ErrorState
+        error={lastError ?? new ConnectionError('The server is unreachable')}
+        onRetry={() => query.refetch()}
+        isRetrying={query.isFetching}
+      />
     );
   }
 

@@ -18,6 +18,11 @@ export function useIsOffline(): boolean {
   return useConnectionStore(selectIsOffline);
 }
 
+/** Unlike `useIsOffline`, this stays true while the server is only slow. */
+export function useIsReachable(): boolean {
+  return useConnectionStore((connection) => connection.isReachable);
+}
+
 export function setReachable(isReachable: boolean): void {
   useConnectionStore.setState({ isReachable });
 }

@@ -2,6 +2,7 @@ import { ConnectionError, type SendRequest } from '@/api/backend';
 import { hasErrorCode } from '@/api/request-errors';
 
 import { adjustSlowReadCount, setReachable } from './connection-store';
+import { requestRefresh } from './live-updates';
 import { endSession } from './session-lifecycle';
 import { getSessionToken } from './session-store';
 
@@ -24,13 +25,16 @@ function startSlowReadTimer(): () => void {
 export function monitorRequests(sendRequest: SendRequest): SendRequest {
   return async (key, input) => {
     const token = getSessionToken();
-    const stopTimer = key.startsWith('GET ') ? startSlowReadTimer() : undefined;
+    const isRead = key.startsWith('GET ');
+    const stopTimer = isRead ? startSlowReadTimer() : undefined;
     try {
       const response = await sendRequest(key, input);
       setReachable(true);
       return response;
     } catch (error) {
       if (!input.signal?.aborted) setReachable(!(error instanceof ConnectionError));
+      // Nothing retries a write, so a read finds out whether the server is still down.
+      if (!isRead && error instanceof ConnectionError && !input.signal?.aborted) requestRefresh();
       // A late 401 for a previous token must not end the current session.
       if (hasErrorCode(error, 'unauthenticated') && token === getSessionToken()) endSession();
       throw error;

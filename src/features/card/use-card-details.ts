@@ -5,7 +5,6 @@ import { AppState } from 'react-native';
 import { useAsyncTask } from '@/hooks/use-async-task';
 import { useAuthorizeAction } from '@/hooks/use-authorize-action';
 import { useAppParts } from '@/state/app-parts';
-import { requestRefresh } from '@/state/live-updates';
 import type { CardDetails } from '@common/api/card.api';
 
 type CardDetailsState = {
@@ -48,9 +47,7 @@ export function useCardDetails(): CardDetailsState {
   // Not `useConfirmFlow`: this route is not idempotent, so a retry needs a new signature.
   const { submit, isPending, error } = useAsyncTask(async () => {
     const authorization = await authorizeAction({ type: 'Approve', operation: 'showCardDetails' });
-    const request = backend.sendRequest('POST /card/details', { body: { authorization } });
-    // A lost response marks the app as offline until a read succeeds.
-    setDetails(await request.finally(requestRefresh));
+    setDetails(await backend.sendRequest('POST /card/details', { body: { authorization } }));
   });
 
   return {

@@ -22,6 +22,8 @@ type ActivityListProps = {
   header?: ReactNode;
   /** Shown when `query` selects nothing. */
   empty: ReactNode;
+  /** Set it to false if `header` already shows the badge. */
+  hasOfflineBadge?: boolean;
 };
 
 const SKELETON_ROW_COUNT = 6;
@@ -48,7 +50,12 @@ function ListItem({ entry }: { entry: ListEntry }): ReactNode {
 }
 
 /** It scrolls by itself: put it in a `Screen` with `isScrollable={false}`. */
-export function ActivityList({ query, header, empty }: ActivityListProps): ReactNode {
+export function ActivityList({
+  query,
+  header,
+  empty,
+  hasOfflineBadge,
+}: ActivityListProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const timeZone = useTimeZone();
@@ -84,7 +91,7 @@ export function ActivityList({ query, header, empty }: ActivityListProps): React
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <QueryView query={pagesQuery} skeleton={skeleton}>
+          <QueryView query={pagesQuery} skeleton={skeleton} hasOfflineBadge={hasOfflineBadge}>
             {() => entries.length === 0 && empty}
           </QueryView>
         </View>

@@ -27,6 +27,7 @@ export function SpendingReport({ insights }: { insights: Insights }): ReactNode 
     <ActivityList
       query={{ filter: 'card', category, from: openedAt }}
       empty={null}
+      hasOfflineBadge={false}
       header={
         <>
           <SpendingOverview insights={insights} />
