@@ -8,6 +8,7 @@ import { moveSavings } from '@dev/client/savings-actions';
 import { assertFields } from '../support/assert-fields.js';
 import { startBrowserTests } from '../support/browser.js';
 import { createAddress, deployFixture, readChainBalance } from '../support/chain-transactions.js';
+import { getButton } from '../support/locators.js';
 import {
   createFundedUser,
   getAccountAddress,
@@ -23,10 +24,6 @@ const { stack, openApp } = await startBrowserTests({
   environment: { ...MANUAL_CHAIN_STEPS, NETWORK_FEE_USD: '0.50' },
 });
 beforeEach(() => publishPrices(stack, { ETH: '2000' }));
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getAmountField(page) {
   return page.getByLabel(/^Amount in/);

@@ -7,7 +7,7 @@ import { addVirtualAuthenticator } from './browser-passkeys.js';
 const ACTION_TIMEOUT_MS = 20_000;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-function buildStorageState(origin, { token, profile }) {
+export function buildStorageState(origin, { token, profile }) {
   const session = { token, userId: profile.id, timeZone: profile.timeZone };
   const value = JSON.stringify({ state: { session }, version: 0 });
   return { cookies: [], origins: [{ origin, localStorage: [{ name: 'onefold.session', value }] }] };
@@ -18,7 +18,10 @@ function collectPageErrors(page) {
   page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
   page.on('console', (message) => {
     // Chromium logs each refused or failed request, which tests cause on purpose.
-    const isNetworkLog = /^(Failed to load resource|WebSocket connection)/.test(message.text());
+    const isNetworkLog =
+      /^(Failed to load resource|WebSocket (connection|is already in CLOSING))/.test(
+        message.text(),
+      );
     if (message.type() === 'error' && !isNetworkLog) pageErrors.push(message.text());
   });
   return pageErrors;
