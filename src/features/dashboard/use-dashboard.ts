@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useDeferredValue, useEffect, useSyncExternalStore, type ComponentProps } from 'react';
 import { useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { QueryView } from '@/components/query-view';
 import { useApiQuery } from '@/hooks/use-api-query';
@@ -11,7 +12,7 @@ import { findCachedResponse, responseCacheStore } from '@/state/response-cache';
 import { getServerTime } from '@/state/server-time';
 import type { Dashboard } from '@common/api/dashboard.api';
 import { HISTORY_RANGES } from '@common/history-ranges';
-import { repriceBalances, repriceDashboard, type TicksBySymbol } from '@common/reprice';
+import { repriceDashboard, type TicksBySymbol } from '@common/reprice';
 
 /** Unless the selected range is `ready`, the data is that of another range. */
 export type RangeStatus = 'ready' | 'loading' | 'unavailable';
@@ -24,6 +25,8 @@ type DashboardQuery = ComponentProps<typeof QueryView<Dashboard>>['query'] & {
 const MIN_READ_DELAY_MS = 1000;
 const READ_JITTER_MS = 3000;
 
+const { subscribe: subscribeToTicks, getState: getTicks } = usePriceStore;
+
 function getReadDelayMs(nextPointAt: string): number {
   const remainingMs = Math.max(Date.parse(nextPointAt) - getServerTime().getTime(), 0);
   return remainingMs + MIN_READ_DELAY_MS + Math.random() * READ_JITTER_MS;
@@ -32,12 +35,17 @@ function getReadDelayMs(nextPointAt: string): number {
 function findNewestDashboard(): Dashboard | undefined {
   const [newest] = HISTORY_RANGES.flatMap(
     (range) => findCachedResponse('GET /dashboard', { query: { range } }) ?? [],
-  ).sort((left, right) => right.receivedAt - left.receivedAt);
+  ).sort(
+    (left, right) =>
+      Date.parse(right.response.asOf) - Date.parse(left.response.asOf) ||
+      right.receivedAt - left.receivedAt,
+  );
   return newest?.response;
 }
 
-function haveEqualTotals(left: Dashboard, right: Dashboard, ticks: TicksBySymbol): boolean {
-  return repriceBalances(left, ticks).totalUsd === repriceBalances(right, ticks).totalUsd;
+function listPositions({ spendableUsd, onHoldUsd, savingsUsd, holdings }: Dashboard): string[] {
+  const quantities = holdings.map(({ quantity, symbol }) => `${quantity} ${symbol}`).sort();
+  return [spendableUsd, onHoldUsd, savingsUsd, ...quantities];
 }
 
 function skipSubscription(): () => void {
@@ -46,14 +54,15 @@ function skipSubscription(): () => void {
 
 /** A tick renders at low priority, so that it yields to scrubbing, and only on the focused screen. */
 function useTicks(): TicksBySymbol {
-  const { subscribe, getState } = usePriceStore;
   const isFocused = useIsFocused();
-  return useDeferredValue(useSyncExternalStore(isFocused ? subscribe : skipSubscription, getState));
+  return useDeferredValue(
+    useSyncExternalStore(isFocused ? subscribeToTicks : skipSubscription, getTicks),
+  );
 }
 
 /**
  * Reads the remembered range and values it at live prices. The newest response of any range takes
- * its place while it is missing, and while a cached copy with an outdated total is read again.
+ * its place while it is missing, or while its cached copy predates a change to the account.
  */
 export function useDashboard(): DashboardQuery {
   const range = usePreference('dashboardRange');
@@ -72,10 +81,9 @@ export function useDashboard(): DashboardQuery {
     return () => clearTimeout(timer);
   }, [nextPointAt, dataUpdatedAt, refetch]);
 
-  const isResponseExpected = isFetching && !isOffline;
-  const isOutdated = data && newest && !haveEqualTotals(data, newest, ticks);
-  const dashboard = !data || (isOutdated && isResponseExpected) ? newest : data;
-  const substituteStatus = isResponseExpected ? 'loading' : 'unavailable';
+  const isOutdated = data && newest && !shallow(listPositions(data), listPositions(newest));
+  const dashboard = !data || isOutdated ? newest : data;
+  const substituteStatus = isFetching && !isOffline ? 'loading' : 'unavailable';
   return {
     data: dashboard && repriceDashboard(dashboard, ticks),
     rangeStatus: dashboard?.range === range ? 'ready' : substituteStatus,

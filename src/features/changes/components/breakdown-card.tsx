@@ -5,7 +5,7 @@ import { Card, Divider } from '@/components/card';
 import { MoneyText } from '@/components/money-text';
 import { TYPOGRAPHY, type Tone } from '@/constants/theme';
 import { useContentWidth } from '@/features/dashboard/use-content-width';
-import { formatSignedUsd } from '@/format/numbers';
+import { formatSignedUsd, getSign } from '@/format/numbers';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { estimateEmWidth } from '@/hooks/use-fitted-font-size';
 import type { Dashboard } from '@common/api/dashboard.api';
@@ -39,9 +39,9 @@ export function BreakdownCard({ dashboard }: { dashboard: Dashboard }): ReactNod
   const trackWidth = useTrackWidth(largestAmount);
 
   function renderLine({ label, amount, filter }: ChangeLine, positiveTone: Tone): ReactNode {
-    const isZero = amount === 0n;
+    const isZero = getSign(amount) === 0;
     const fraction = Number(getAbsolute(amount)) / Number(largestAmount);
-    const tone = amount > 0n ? positiveTone : 'outflow';
+    const tone = getSign(amount) > 0 ? positiveTone : 'outflow';
     const hasBar = trackWidth !== undefined && !isZero;
     return (
       <BreakdownRow

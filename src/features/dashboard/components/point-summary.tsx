@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { MoneyText } from '@/components/money-text';
+import { getSign } from '@/format/numbers';
 import type { HistoryPoint } from '@common/api/dashboard.api';
 
 import { getEarnedToDate, summarizeEvents } from '../describe-point';
@@ -32,10 +33,11 @@ export function PointSummary({ point, points }: PointSummaryProps): ReactNode {
   }
 
   const { amount, text } = summarizeEvents(point.events);
-  const tone = amount > 0n ? 'gain' : 'outflow';
+  const sign = getSign(amount);
+  const tone = sign > 0 ? 'gain' : 'outflow';
   return (
     <SummaryLine
-      amount={amount !== 0n && <MoneyText amount={amount} isSigned variant="label" tone={tone} />}
+      amount={sign !== 0 && <MoneyText amount={amount} isSigned variant="label" tone={tone} />}
       text={text}
       onPress={openActivity}
     />
