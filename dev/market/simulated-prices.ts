@@ -36,7 +36,7 @@ export const SIMULATED_INSTRUMENTS: Record<string, Instrument> = {
   WTI: { kind: 'commodity', typicalUsd: 66, volatility: 0.32 },
 };
 
-const MARKET_SEED = 1;
+const MARKET_SEED = 22;
 
 // Each layer of noise has twice the period of the last, from 2 seconds to about a year.
 const LAYER_COUNT = 25;
