@@ -30,13 +30,16 @@ export const activities = pgTable(
     hasFee: boolean().notNull(),
     item: jsonb().$type<Activity>().notNull(),
   },
-  ({ userId, id, at, sequence, group, symbol }) => [
+  ({ userId, id, at, sequence, group, symbol, category }) => [
     primaryKey({ columns: [userId, id] }),
     index('activities_time_index').on(userId, at, sequence),
     index('activities_group_index').on(userId, group, at, sequence),
     index('activities_symbol_index')
       .on(userId, symbol, at, sequence)
       .where(sql`symbol is not null`),
+    index('activities_category_index')
+      .on(userId, category, at, sequence)
+      .where(sql`category is not null`),
     index('activities_fee_index')
       .on(userId, at, sequence)
       .where(sql`has_fee`),

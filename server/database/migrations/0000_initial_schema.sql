@@ -395,6 +395,7 @@ CREATE INDEX "withdrawals_pending_index" ON "withdrawals" USING btree ("user_id"
 CREATE INDEX "activities_time_index" ON "activities" USING btree ("user_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "activities_group_index" ON "activities" USING btree ("user_id","activity_group","at","sequence");--> statement-breakpoint
 CREATE INDEX "activities_symbol_index" ON "activities" USING btree ("user_id","symbol","at","sequence") WHERE symbol is not null;--> statement-breakpoint
+CREATE INDEX "activities_category_index" ON "activities" USING btree ("user_id","category","at","sequence") WHERE category is not null;--> statement-breakpoint
 CREATE INDEX "activities_fee_index" ON "activities" USING btree ("user_id","at","sequence") WHERE has_fee;--> statement-breakpoint
 CREATE INDEX "activities_purchase_index" ON "activities" USING btree ("user_id",(item ->> 'purchaseId'),"at","sequence") WHERE item ->> 'purchaseId' is not null;--> statement-breakpoint
 CREATE INDEX "activities_recent_index" ON "activities" USING btree ("user_id","at","sequence") WHERE activity_group <> 'interest';--> statement-breakpoint
