@@ -3,8 +3,11 @@ export type Rounding = 'down' | 'up' | 'halfUp';
 
 const DECIMAL_PATTERN = /^(-?\d+)(?:\.(\d+))?$/;
 
+const powersOfTen: Record<number, bigint> = {};
+
 export function getPowerOfTen(exponent: number): bigint {
-  return 10n ** BigInt(exponent);
+  powersOfTen[exponent] ??= 10n ** BigInt(exponent);
+  return powersOfTen[exponent];
 }
 
 export function getAbsolute(value: bigint): bigint {
@@ -25,12 +28,16 @@ export function sumIntegers(values: readonly bigint[]): bigint {
 
 /** `divisor` must be positive. */
 export function divideIntegers(dividend: bigint, divisor: bigint, rounding: Rounding): bigint {
-  const quotient = dividend / divisor;
-  const remainder = dividend % divisor;
-  if (rounding === 'down') return remainder < 0n ? quotient - 1n : quotient;
-  if (rounding === 'up') return remainder > 0n ? quotient + 1n : quotient;
-  if (getAbsolute(remainder) * 2n < divisor) return quotient;
-  return remainder < 0n ? quotient - 1n : quotient + 1n;
+  // Division truncates toward zero, so each case first moves the dividend away from zero.
+  const isNegative = dividend < 0n;
+  switch (rounding) {
+    case 'down':
+      return (isNegative ? dividend - divisor + 1n : dividend) / divisor;
+    case 'up':
+      return (isNegative ? dividend : dividend + divisor - 1n) / divisor;
+    case 'halfUp':
+      return (isNegative ? dividend - divisor / 2n : dividend + divisor / 2n) / divisor;
+  }
 }
 
 export function countFractionDigits(text: string): number {

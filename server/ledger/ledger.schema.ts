@@ -6,6 +6,7 @@ import {
   date,
   index,
   integer,
+  json,
   jsonb,
   pgTable,
   primaryKey,
@@ -73,8 +74,9 @@ export const balanceSnapshots = pgTable(
   {
     userId: userIdColumn(),
     date: date().notNull(),
-    quantities: jsonb().$type<Record<string, string>>().notNull(),
-    assetInflows: jsonb().$type<Record<string, string>>().notNull(),
+    // json, not jsonb: these are only read whole, and jsonb would be converted to text on each read.
+    quantities: json().$type<Record<string, string>>().notNull(),
+    assetInflows: json().$type<Record<string, string>>().notNull(),
     added: centsColumn().notNull(),
     withdrawn: centsColumn().notNull(),
     purchases: centsColumn().notNull(),

@@ -293,8 +293,8 @@ CREATE TABLE "activities" (
 CREATE TABLE "balance_snapshots" (
 	"user_id" uuid NOT NULL,
 	"date" date NOT NULL,
-	"quantities" jsonb NOT NULL,
-	"asset_inflows" jsonb NOT NULL,
+	"quantities" json NOT NULL,
+	"asset_inflows" json NOT NULL,
 	"added" bigint NOT NULL,
 	"withdrawn" bigint NOT NULL,
 	"purchases" bigint NOT NULL,
