@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { assetSchema } from '@common/api/assets.api';
 import { bytes32Schema } from '@common/api/fields';
-import { computeDeskAddress } from '@server/chain/account-address';
+import { computeDeskAddress } from '@server/chain/accounts/account-address';
 import { getLoggableMessage } from '@server/logger';
 
 import { deployFactory } from './deploy-factory';

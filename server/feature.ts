@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import type { ActionHandlers } from './chain/action-types';
+import type { ActionHandlers } from './chain/actions/action-types';
 import type { ServerContext } from './context';
 import type { Authenticators, RouteHandlers } from './http/route-handlers';
 import type { JobHandlers } from './jobs';

@@ -3,7 +3,7 @@ import { createPublicClient, http } from 'viem';
 
 import { findBlockHash } from '@server/chain/chain-client';
 import { chainCursors, type Cursor } from '@server/chain/chain.schema';
-import { findCursor } from '@server/chain/events.repository';
+import { findCursor } from '@server/chain/indexer/events.repository';
 import { connectDatabase } from '@server/database/client';
 import { createLogger } from '@server/logger';
 

@@ -3,7 +3,7 @@ import { encodeDeployData, getCreateAddress, keccak256, stringToHex, type TestCl
 import { privateKeyToAddress } from 'viem/accounts';
 
 import type { Catalogue } from '@server/catalogue';
-import { computeDeskAddress } from '@server/chain/account-address';
+import { computeDeskAddress } from '@server/chain/accounts/account-address';
 
 import { compileContract } from '../../scripts/compile-contracts';
 import { deployFactory } from '../../scripts/deploy-factory';

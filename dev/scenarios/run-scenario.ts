@@ -1,6 +1,6 @@
 import { signUpUser } from '@dev/client/api-user';
 import { startStack } from '@dev/stack/stack';
-import { reconcileLedger } from '@server/chain/reconciler';
+import { reconcileLedger } from '@server/chain/reconciler/reconciler';
 
 import { findMismatches } from './find-mismatches';
 import type { Scenario } from './scenario';

@@ -4,7 +4,7 @@ import { CASH_SYMBOL } from '@common/money';
 import type { ApiUser } from '@dev/client/api-user';
 import { getAsset } from '@server/catalogue';
 import { hasOpenWork } from '@server/chain/open-work.repository';
-import { reconcileLedger } from '@server/chain/reconciler';
+import { reconcileLedger } from '@server/chain/reconciler/reconciler';
 import type { ServerContext } from '@server/context';
 import { listBalances } from '@server/ledger/journal.repository';
 

@@ -2,7 +2,7 @@ import { createTestClient, http, publicActions, type Address, type Hash } from '
 
 import type { LocalChain } from '@dev/chain/local-chain';
 import { waitUntil } from '@dev/stack/wait-until';
-import { findCursor } from '@server/chain/events.repository';
+import { findCursor } from '@server/chain/indexer/events.repository';
 import { createSerialQueue } from '@server/chain/serial-queue';
 import type { Database } from '@server/database/client';
 

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { hasErrorCode } from '@/api/request-errors';
 import { createSeededRandom } from '@dev/stack/seeded-random';
-import { listActions } from '@server/chain/actions.repository';
+import { listActions } from '@server/chain/actions/actions.repository';
 
 import { ACCOUNT_OPERATIONS } from './account-operations';
 import { CARD_OPERATIONS } from './card-operations';

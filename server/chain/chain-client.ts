@@ -11,7 +11,7 @@ import { privateKeyToAccount } from 'viem/accounts';
 
 import type { ServerContext } from '@server/context';
 
-import { computeDeskAddress } from './account-address';
+import { computeDeskAddress } from './accounts/account-address';
 import { createSerialQueue, type SerialQueue } from './serial-queue';
 
 export type ChainContext = ServerContext & {

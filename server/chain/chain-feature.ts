@@ -4,8 +4,8 @@ import type { ServerContext } from '@server/context';
 import type { Feature, StopFunction } from '@server/feature';
 
 import { runChainStep } from './chain-step';
-import type { ChainHandlers, TransferHandler } from './event-types';
-import { reconcileLedger } from './reconciler';
+import type { ChainHandlers, TransferHandler } from './indexer/event-types';
+import { reconcileLedger } from './reconciler/reconciler';
 
 /** Exactly one feature has a `transferHandler`. */
 export type ChainAwareFeature = Feature & { transferHandler?: TransferHandler };

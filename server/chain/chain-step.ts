@@ -1,19 +1,19 @@
 import type { ServerContext } from '@server/context';
 import { withUserLock } from '@server/ledger/user-lock';
 
-import { voidExpiredActions } from './action-outcomes';
-import { listUserIdsWithExpiredActions } from './actions.repository';
-import { bookDueEvents } from './book-events';
-import { broadcastRelays } from './broadcaster';
+import { listUserIdsWithExpiredActions } from './actions/actions.repository';
+import { voidExpiredActions } from './booking/action-outcomes';
+import { bookDueEvents } from './booking/book-events';
+import { closeExpiredNotices, listUserIdsWithExpiredNotices } from './booking/exit-notices';
 import { getChainContext, type ChainContext } from './chain-client';
 import { withChainLock } from './chain-lock';
-import type { ChainHandlers } from './event-types';
-import { hasUnconfirmedEvents, listUserIdsWithDueEvents } from './events.repository';
-import { closeExpiredNotices, listUserIdsWithExpiredNotices } from './exit-notices';
-import { indexNewBlocks } from './indexer';
+import type { ChainHandlers } from './indexer/event-types';
+import { hasUnconfirmedEvents, listUserIdsWithDueEvents } from './indexer/events.repository';
+import { indexNewBlocks } from './indexer/indexer';
 import { hasOpenWork } from './open-work.repository';
-import { listUserIdsToPlan, planRelays } from './relay-planner';
-import { hasOpenRelays } from './relays.repository';
+import { broadcastRelays } from './relayer/broadcaster';
+import { listUserIdsToPlan, planRelays } from './relayer/relay-planner';
+import { hasOpenRelays } from './relayer/relays.repository';
 
 /** Idle means that no deposit, action or settlement can make progress, however many blocks follow. */
 export type StepResult = { isIdle: boolean };

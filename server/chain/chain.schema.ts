@@ -13,8 +13,8 @@ import type { Hash, Hex, TransactionSerializedEIP1559 } from 'viem';
 import { instantColumn, wideIntegerColumn } from '@server/database/columns';
 import { userIdColumn } from '@server/database/users.schema';
 
-import type { AccountCall, ActionCall } from './account-calls';
-import type { ChainEvent } from './event-types';
+import type { AccountCall, ActionCall } from './accounts/account-calls';
+import type { ChainEvent } from './indexer/event-types';
 
 /** JSON in which each bigint is written as `{ "bigint": "123" }`. */
 const bigintJsonColumn = customType<{ data: unknown; driverData: string }>({

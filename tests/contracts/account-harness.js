@@ -9,9 +9,9 @@ import { startLocalChain } from '@dev/chain/local-chain';
 import { createSoftwarePasskey } from '@dev/passkeys/software-passkey';
 import { createSettableClock } from '@dev/stack/settable-clock';
 import { getAsset } from '@server/catalogue';
-import { computeAccountAddress, computeDeskAddress } from '@server/chain/account-address';
+import { computeAccountAddress, computeDeskAddress } from '@server/chain/accounts/account-address';
 import { deskAbi } from '@server/chain/contract-abis';
-import { encodeRelayCall } from '@server/chain/relay-calls';
+import { encodeRelayCall } from '@server/chain/relayer/relay-calls';
 
 import {
   createAddress,

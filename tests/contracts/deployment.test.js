@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 
-import { computeAccountAddress } from '@server/chain/account-address';
+import { computeAccountAddress } from '@server/chain/accounts/account-address';
 import { accountAbi, accountEventsAbi, deskAbi, factoryAbi } from '@server/chain/contract-abis';
 
 import { compiledAbis, connectToChain } from '../support/chain-transactions.js';

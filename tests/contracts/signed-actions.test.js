@@ -7,7 +7,7 @@ import { describe, test } from 'node:test';
 import { encodeFunctionData, maxUint256, numberToHex } from 'viem';
 
 import { ACTION_LIFETIME_SECONDS } from '@common/signed-actions';
-import { encodeAccountCall } from '@server/chain/account-calls';
+import { encodeAccountCall } from '@server/chain/accounts/account-calls';
 
 import {
   compiledAbis,

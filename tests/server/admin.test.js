@@ -7,7 +7,7 @@ import { createClient, signUpUser } from '@dev/client/api-user';
 import { decideIdentity, requestDeletion, submitIdentity } from '@dev/client/identity-actions';
 import { depositAsset } from '@dev/client/transfer-actions';
 import { DEV_STAFF_NAME, DEV_STAFF_TOKEN } from '@dev/stack/dev-secrets';
-import { reconcileLedger } from '@server/chain/reconciler';
+import { reconcileLedger } from '@server/chain/reconciler/reconciler';
 
 import { startTestStack } from '../support/test-stack.js';
 

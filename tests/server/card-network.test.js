@@ -15,7 +15,7 @@ import { signInUser } from '@dev/client/api-user';
 import { updateCard } from '@dev/client/card-actions';
 import { publishPrices } from '@dev/client/price-actions';
 import { depositAsset } from '@dev/client/transfer-actions';
-import { reconcileLedger } from '@server/chain/reconciler';
+import { reconcileLedger } from '@server/chain/reconciler/reconciler';
 import { startServer } from '@server/start-server';
 
 import {

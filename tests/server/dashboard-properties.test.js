@@ -9,7 +9,7 @@ import { parseUsd } from '@common/money';
 import { repriceDashboard } from '@common/reprice';
 import { signUpUser } from '@dev/client/api-user';
 import { ScenarioPlayer } from '@dev/scenarios/scenario-player';
-import { reconcileLedger } from '@server/chain/reconciler';
+import { reconcileLedger } from '@server/chain/reconciler/reconciler';
 import { listPriceTicks } from '@server/features/prices/prices.service';
 import { rebuildSnapshots } from '@server/ledger/rebuild-snapshots';
 import { listSnapshotsSince } from '@server/ledger/snapshots.repository';

@@ -9,7 +9,7 @@ import { moveSavings } from '@dev/client/savings-actions';
 import { placeOrder } from '@dev/client/trading-actions';
 import { depositAsset, requestWithdrawal } from '@dev/client/transfer-actions';
 import { createSeededRandom } from '@dev/stack/seeded-random';
-import { reconcileLedger } from '@server/chain/reconciler';
+import { reconcileLedger } from '@server/chain/reconciler/reconciler';
 
 import { startTestStack } from '../support/test-stack.js';
 

@@ -8,8 +8,8 @@ import { buildTradeAction } from '@common/trade-action';
 import { publishPrices } from '@dev/client/price-actions';
 import { confirmQuote, requestQuote } from '@dev/client/trading-actions';
 import { depositAsset } from '@dev/client/transfer-actions';
-import { computeDeskAddress } from '@server/chain/account-address';
-import { reconcileLedger } from '@server/chain/reconciler';
+import { computeDeskAddress } from '@server/chain/accounts/account-address';
+import { reconcileLedger } from '@server/chain/reconciler/reconciler';
 import { quotes } from '@server/features/trading/trading.schema';
 
 import { assertFields } from '../support/assert-fields.js';

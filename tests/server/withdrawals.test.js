@@ -13,7 +13,7 @@ import { verifyIdentity } from '@dev/client/identity-actions';
 import { publishPrices } from '@dev/client/price-actions';
 import { depositAsset, requestWithdrawal } from '@dev/client/transfer-actions';
 import { getAsset } from '@server/catalogue';
-import { computeDeskAddress } from '@server/chain/account-address';
+import { computeDeskAddress } from '@server/chain/accounts/account-address';
 
 import { assertFields } from '../support/assert-fields.js';
 import { createCardholder } from '../support/cardholder.js';

@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { signUpUser } from '@dev/client/api-user';
 import { collectChainHandlers } from '@server/chain/chain-feature';
 import { runChainStep } from '@server/chain/chain-step';
-import { hasUnbookedEvents } from '@server/chain/events.repository';
-import { reconcileLedger } from '@server/chain/reconciler';
+import { hasUnbookedEvents } from '@server/chain/indexer/events.repository';
+import { reconcileLedger } from '@server/chain/reconciler/reconciler';
 import { features } from '@server/features/feature-list';
 
 /** With this environment the server does chain work only when a test advances the chain. */

@@ -4,7 +4,7 @@ import type { SessionGrant } from '@common/api/accounts.api';
 import { ApiError } from '@common/api/api-error';
 import type { Assertion, Registration } from '@common/api/webauthn';
 import { getLocalDate } from '@common/local-date';
-import { computeAccountAddress } from '@server/chain/account-address';
+import { computeAccountAddress } from '@server/chain/accounts/account-address';
 import type { ServerContext } from '@server/context';
 import { runTransaction } from '@server/database/client';
 import { insertUser } from '@server/database/users.repository';

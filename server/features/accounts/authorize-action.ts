@@ -3,7 +3,7 @@ import { getUnixTime } from 'date-fns/getUnixTime';
 import type { Authorization } from '@common/api/webauthn';
 import { getActionChallenge } from '@common/passkey-authenticator';
 import { ACTION_LIFETIME_SECONDS, type Action } from '@common/signed-actions';
-import type { SignedAction } from '@server/chain/action-types';
+import type { SignedAction } from '@server/chain/actions/action-types';
 import type { UserTransaction } from '@server/ledger/user-transaction';
 
 import { consumeNonce, findActivePasskey, updatePasskey } from './credentials.repository';

@@ -2,7 +2,7 @@ import type { AdminFinding, AdminListQuery, AdminPage } from '@common/api/admin.
 import { serializeDecimal } from '@common/decimal';
 import { getAsset } from '@server/catalogue';
 import type { Finding } from '@server/chain/chain.schema';
-import { listFindings } from '@server/chain/findings.repository';
+import { listFindings } from '@server/chain/reconciler/findings.repository';
 import type { ServerContext } from '@server/context';
 import type { Executor } from '@server/database/client';
 import type { RouteRequest } from '@server/http/route-handlers';

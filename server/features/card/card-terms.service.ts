@@ -11,8 +11,8 @@ import {
 } from '@common/card-terms';
 import { getMinimum } from '@common/decimal';
 import { convertCashToCents, serializeUsd, type Quantity } from '@common/money';
-import type { ActionHandler, SignedAction } from '@server/chain/action-types';
-import { submitAction } from '@server/chain/actions.service';
+import type { ActionHandler, SignedAction } from '@server/chain/actions/action-types';
+import { submitAction } from '@server/chain/actions/actions.service';
 import type { UserTransaction } from '@server/ledger/user-transaction';
 
 import { getEffectiveTerms } from './card-state';

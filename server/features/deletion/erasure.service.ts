@@ -1,6 +1,6 @@
 import { ApiError } from '@common/api/api-error';
 import { CASH_SYMBOL, convertCashToCents, type Quantity } from '@common/money';
-import { readAccountBalances } from '@server/chain/account-balances';
+import { readAccountBalances } from '@server/chain/accounts/account-balances';
 import type { ServerContext } from '@server/context';
 import { getUser } from '@server/database/users.repository';
 import { endSessions } from '@server/features/accounts/sessions.service';

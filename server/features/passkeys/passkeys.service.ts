@@ -5,7 +5,7 @@ import { ApiError } from '@common/api/api-error';
 import { MAX_PASSKEY_COUNT, type PasskeyItem } from '@common/api/passkeys.api';
 import type { CreationOptions } from '@common/api/webauthn';
 import { buildAddPasskeyAction, buildRemovePasskeyAction } from '@common/passkey-actions';
-import { submitAction } from '@server/chain/actions.service';
+import { submitAction } from '@server/chain/actions/actions.service';
 import type { ServerContext } from '@server/context';
 import { publishAccountChange } from '@server/database/stream-events';
 import type { Passkey } from '@server/features/accounts/accounts.schema';

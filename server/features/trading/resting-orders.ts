@@ -10,7 +10,7 @@ import {
   listStoredReferenceIds,
   relayStoredAction,
   revokeAction,
-} from '@server/chain/actions.service';
+} from '@server/chain/actions/actions.service';
 import type { ServerContext } from '@server/context';
 import type { Executor } from '@server/database/client';
 import { findLatestPrices } from '@server/features/prices/prices.repository';

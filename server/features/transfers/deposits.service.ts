@@ -1,7 +1,7 @@
 import type { ActivityOfKind } from '@common/api/activity-item';
 import { CASH_SYMBOL, serializeUsd } from '@common/money';
 import { getAsset } from '@server/catalogue';
-import type { DepositEvent } from '@server/chain/event-types';
+import type { DepositEvent } from '@server/chain/indexer/event-types';
 import { findActivity, saveActivity } from '@server/ledger/activity.repository';
 import { postEntries } from '@server/ledger/post-entries';
 import type { UserTransaction } from '@server/ledger/user-transaction';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { divideIntegers, getMaximum, getMinimum } from '@common/decimal';
 import { CASH_SYMBOL, convertCentsToCash, type Quantity } from '@common/money';
 import { getAsset } from '@server/catalogue';
-import type { DirectExit } from '@server/chain/event-types';
+import type { DirectExit } from '@server/chain/indexer/event-types';
 import type { Balance } from '@server/ledger/balance';
 import type { JournalEntry } from '@server/ledger/journal-entry';
 import { postEntries } from '@server/ledger/post-entries';

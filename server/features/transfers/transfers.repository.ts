@@ -1,7 +1,7 @@
 import { and, eq, gte, ne, sum } from 'drizzle-orm';
 
 import type { Cents } from '@common/money';
-import { hasUnbookedEvents } from '@server/chain/events.repository';
+import { hasUnbookedEvents } from '@server/chain/indexer/events.repository';
 import type { Executor } from '@server/database/client';
 
 import { withdrawals, type Withdrawal } from './transfers.schema';

@@ -15,7 +15,7 @@ import {
   type WithdrawalTerms,
 } from '@common/withdrawal-rules';
 import { getAsset } from '@server/catalogue';
-import { submitAction } from '@server/chain/actions.service';
+import { submitAction } from '@server/chain/actions/actions.service';
 import { authorizeAction } from '@server/features/accounts/authorize-action';
 import { postEntries } from '@server/ledger/post-entries';
 import type { UserTransaction } from '@server/ledger/user-transaction';

@@ -1,11 +1,11 @@
 import { getMaximum } from '@common/decimal';
 import { NATIVE_TOKEN_ADDRESS } from '@common/signed-actions';
+import { readBalances } from '@server/chain/accounts/account-balances';
+import { listAccounts } from '@server/chain/accounts/accounts.repository';
+import { findBlockHash, type ChainContext } from '@server/chain/chain-client';
+import type { Cursor } from '@server/chain/chain.schema';
 import { runTransaction } from '@server/database/client';
 
-import { readBalances } from './account-balances';
-import { listAccounts } from './accounts.repository';
-import { findBlockHash, type ChainContext } from './chain-client';
-import type { Cursor } from './chain.schema';
 import type { IndexedEvent } from './event-types';
 import { findCursor, markEventsRemovedAfter, replaceCursor, saveEvent } from './events.repository';
 import type { BlockRange } from './fetch-logs';

@@ -1,11 +1,10 @@
 import { erc20Abi, getAbiItem, type GetLogsReturnType } from 'viem';
 
 import { getMinimum } from '@common/decimal';
-
-import type { ChainAccount } from './accounts.repository';
-import { splitIntoBatches } from './batches';
-import { ACCOUNTS_PER_REQUEST, type ChainContext } from './chain-client';
-import { accountEventsAbi, deskAbi } from './contract-abis';
+import type { ChainAccount } from '@server/chain/accounts/accounts.repository';
+import { splitIntoBatches } from '@server/chain/batches';
+import { ACCOUNTS_PER_REQUEST, type ChainContext } from '@server/chain/chain-client';
+import { accountEventsAbi, deskAbi } from '@server/chain/contract-abis';
 
 const transferEvent = getAbiItem({ abi: erc20Abi, name: 'Transfer' });
 const relayedEvent = getAbiItem({ abi: deskAbi, name: 'Relayed' });

@@ -1,12 +1,11 @@
 import type { ChainAction } from '@common/signed-actions';
+import type { ActionHandler } from '@server/chain/actions/action-types';
+import { deleteAction, listActions, updateAction } from '@server/chain/actions/actions.repository';
+import type { ChainHandlers, RelayOutcomeEvent } from '@server/chain/indexer/event-types';
+import { deleteRelay } from '@server/chain/relayer/relays.repository';
+import { buildSettlementEntries } from '@server/chain/relayer/settlement';
 import { postEntries } from '@server/ledger/post-entries';
 import type { UserTransaction } from '@server/ledger/user-transaction';
-
-import type { ActionHandler } from './action-types';
-import { deleteAction, listActions, updateAction } from './actions.repository';
-import type { ChainHandlers, RelayOutcomeEvent } from './event-types';
-import { deleteRelay } from './relays.repository';
-import { buildSettlementEntries } from './settlement';
 
 export function getActionHandler(
   handlers: ChainHandlers,

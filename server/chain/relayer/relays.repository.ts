@@ -1,10 +1,9 @@
 import { and, eq, getTableColumns, isNotNull, isNull, notExists } from 'drizzle-orm';
 
 import type { PublicKey } from '@common/signed-actions';
+import { chainEvents, chainRelays, type Relay } from '@server/chain/chain.schema';
 import type { Executor } from '@server/database/client';
 import { users } from '@server/database/users.schema';
-
-import { chainEvents, chainRelays, type Relay } from './chain.schema';
 
 export type UnminedRelay = Relay & { firstPublicKey: PublicKey };
 

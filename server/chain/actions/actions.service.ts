@@ -3,13 +3,13 @@ import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { ApiError } from '@common/api/api-error';
 import type { Quantity } from '@common/money';
 import type { PublicKey } from '@common/signed-actions';
+import { buildContractAuthorization, type ActionCall } from '@server/chain/accounts/account-calls';
+import type { StoredAction } from '@server/chain/chain.schema';
+import { encodeRelayCall } from '@server/chain/relayer/relay-calls';
 import type { UserTransaction } from '@server/ledger/user-transaction';
 
-import { buildContractAuthorization, type ActionCall } from './account-calls';
 import type { SignedAction } from './action-types';
 import { findAction, insertAction, listActions, updateAction } from './actions.repository';
-import type { StoredAction } from './chain.schema';
-import { encodeRelayCall } from './relay-calls';
 
 function buildActionCall(signed: SignedAction): ActionCall {
   try {

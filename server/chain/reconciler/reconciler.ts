@@ -1,17 +1,17 @@
+import { readBalances } from '@server/chain/accounts/account-balances';
+import { listAccounts, type ChainAccount } from '@server/chain/accounts/accounts.repository';
+import { findBlockHash, getChainContext, type ChainContext } from '@server/chain/chain-client';
+import { withChainLock } from '@server/chain/chain-lock';
+import { chainEvents, type Cursor, type Finding } from '@server/chain/chain.schema';
+import { findCursor } from '@server/chain/indexer/events.repository';
+import { indexNewBlocks } from '@server/chain/indexer/indexer';
+import { getChainQuantity } from '@server/chain/relayer/settlement';
 import type { ServerContext } from '@server/context';
 import { runConsistentRead, runTransaction, type Executor } from '@server/database/client';
 import { createEmptyBalance, getTotalQuantity, type Balance } from '@server/ledger/balance';
 import { balances } from '@server/ledger/ledger.schema';
 
-import { readBalances } from './account-balances';
-import { listAccounts, type ChainAccount } from './accounts.repository';
-import { findBlockHash, getChainContext, type ChainContext } from './chain-client';
-import { withChainLock } from './chain-lock';
-import { chainEvents, type Cursor, type Finding } from './chain.schema';
-import { findCursor } from './events.repository';
 import { listFindings, replaceFindings } from './findings.repository';
-import { indexNewBlocks } from './indexer';
-import { getChainQuantity } from './settlement';
 
 type LedgerState = {
   cursor: Cursor | undefined;

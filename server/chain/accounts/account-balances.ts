@@ -1,12 +1,16 @@
 import type { Address } from 'viem';
 
 import type { Quantity } from '@common/money';
+import { splitIntoBatches } from '@server/chain/batches';
+import {
+  ACCOUNTS_PER_REQUEST,
+  getChainContext,
+  type ChainContext,
+} from '@server/chain/chain-client';
+import { factoryAbi } from '@server/chain/contract-abis';
 import type { ServerContext } from '@server/context';
 
 import type { ChainAccount } from './accounts.repository';
-import { splitIntoBatches } from './batches';
-import { ACCOUNTS_PER_REQUEST, getChainContext, type ChainContext } from './chain-client';
-import { factoryAbi } from './contract-abis';
 
 /** Returns each account's balance of `token`, by user id. */
 export async function readBalances(

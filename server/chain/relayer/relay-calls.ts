@@ -3,11 +3,10 @@ import { encodeFunctionData, hexToBool, type Hex } from 'viem';
 
 import { NATIVE_TOKEN_ADDRESS, type PublicKey } from '@common/signed-actions';
 import type { Catalogue } from '@server/catalogue';
-
-import { encodeAccountCall, type AccountCall } from './account-calls';
-import { getCallFlows } from './call-flows';
-import type { ChainContext } from './chain-client';
-import { deskAbi } from './contract-abis';
+import { encodeAccountCall, type AccountCall } from '@server/chain/accounts/account-calls';
+import { getCallFlows } from '@server/chain/accounts/call-flows';
+import type { ChainContext } from '@server/chain/chain-client';
+import { deskAbi } from '@server/chain/contract-abis';
 
 type RelayCall = { id: string; firstPublicKey: PublicKey; call: AccountCall };
 

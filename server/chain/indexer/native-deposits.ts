@@ -4,10 +4,10 @@ import type { Asset } from '@common/api/assets.api';
 import { getMaximum } from '@common/decimal';
 import type { Quantity } from '@common/money';
 import { NATIVE_TOKEN_ADDRESS } from '@common/signed-actions';
+import { listNativeBalances, type ChainAccount } from '@server/chain/accounts/accounts.repository';
+import { splitIntoBatches } from '@server/chain/batches';
+import type { ChainContext } from '@server/chain/chain-client';
 
-import { listNativeBalances, type ChainAccount } from './accounts.repository';
-import { splitIntoBatches } from './batches';
-import type { ChainContext } from './chain-client';
 import { createDepositEvent, findAssetByToken } from './deposit-events';
 import type { IndexedEvent } from './event-types';
 import type { BlockRange } from './fetch-logs';

@@ -1,9 +1,13 @@
 import { and, eq, gt, lte } from 'drizzle-orm';
 
+import { changeNativeBalance } from '@server/chain/accounts/accounts.repository';
+import {
+  chainCursors,
+  chainEvents,
+  type Cursor,
+  type StoredEvent,
+} from '@server/chain/chain.schema';
 import type { Executor } from '@server/database/client';
-
-import { changeNativeBalance } from './accounts.repository';
-import { chainCursors, chainEvents, type Cursor, type StoredEvent } from './chain.schema';
 
 export async function findCursor(db: Executor): Promise<Cursor | undefined> {
   const [cursor] = await db.select().from(chainCursors);

@@ -1,12 +1,12 @@
+import type { Cursor, StoredEvent } from '@server/chain/chain.schema';
+import type { ChainEvent, ChainHandlers } from '@server/chain/indexer/event-types';
+import { deleteEvent, lockDueEvents, updateEvent } from '@server/chain/indexer/events.repository';
+import { resumeSettlement } from '@server/chain/relayer/settlement.repository';
 import type { UserTransaction } from '@server/ledger/user-transaction';
 
 import { bookRelayOutcome } from './action-outcomes';
-import type { Cursor, StoredEvent } from './chain.schema';
 import { bookDirectAction } from './direct-actions';
-import type { ChainEvent, ChainHandlers } from './event-types';
-import { deleteEvent, lockDueEvents, updateEvent } from './events.repository';
 import { openNotice } from './exit-notices';
-import { resumeSettlement } from './settlement.repository';
 
 /** Returns what remains to be booked later. Only a deposit is due before it is confirmed. */
 async function bookEvent(

@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { getAddress, isAddressEqual, type Address } from 'viem';
 
 import { NATIVE_TOKEN_ADDRESS, type ChainAction } from '@common/signed-actions';
+import type { ChainAccount } from '@server/chain/accounts/accounts.repository';
+import { getCallFlows, getFlowQuantity } from '@server/chain/accounts/call-flows';
+import type { ChainContext } from '@server/chain/chain-client';
+import { encodeRelayId } from '@server/chain/relayer/relay-calls';
+import { listSignedRelays } from '@server/chain/relayer/relays.repository';
 
-import type { ChainAccount } from './accounts.repository';
-import { getCallFlows, getFlowQuantity } from './call-flows';
-import type { ChainContext } from './chain-client';
 import { createDepositEvent, findAssetByToken } from './deposit-events';
 import type { IndexedEvent } from './event-types';
 import { fetchLogs, type BlockRange, type ChainLogs } from './fetch-logs';
-import { encodeRelayId } from './relay-calls';
-import { listSignedRelays } from './relays.repository';
 
 type AccountLog = ChainLogs['accountLogs'][number];
 type ActionLog = Exclude<AccountLog, { eventName: 'NoticeGiven' }>;

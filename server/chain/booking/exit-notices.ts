@@ -3,13 +3,12 @@ import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { and, eq, lte, max, type SQL } from 'drizzle-orm';
 import type { Hex } from 'viem';
 
+import { exitNotices } from '@server/chain/chain.schema';
+import type { NoticeEvent } from '@server/chain/indexer/event-types';
 import type { Executor } from '@server/database/client';
 import { publishAccountChange } from '@server/database/stream-events';
 import { updateUser } from '@server/database/users.repository';
 import type { UserTransaction } from '@server/ledger/user-transaction';
-
-import { exitNotices } from './chain.schema';
-import type { NoticeEvent } from './event-types';
 
 /** Keeps the card frozen until an exit in the notice's last second has confirmed and is booked. */
 const CONFIRMATION_MARGIN_HOURS = 1;

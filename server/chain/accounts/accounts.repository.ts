@@ -2,10 +2,9 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Address } from 'viem';
 
 import type { Quantity } from '@common/money';
+import { chainEvents, nativeBalances } from '@server/chain/chain.schema';
 import type { Executor } from '@server/database/client';
 import { users } from '@server/database/users.schema';
-
-import { chainEvents, nativeBalances } from './chain.schema';
 
 export type ChainAccount = { userId: string; address: Address };
 

@@ -7,9 +7,9 @@ import {
 
 import { getMaximum } from '@common/decimal';
 import { applyPercent } from '@common/money';
+import type { ChainContext } from '@server/chain/chain-client';
+import type { Cursor } from '@server/chain/chain.schema';
 
-import type { ChainContext } from './chain-client';
-import type { Cursor } from './chain.schema';
 import { encodeRelayCall, RELAY_GAS_LIMIT, simulateRelay } from './relay-calls';
 import { listUnminedRelays, saveSignedTransaction, type UnminedRelay } from './relays.repository';
 

@@ -10,9 +10,8 @@ import {
 
 import { convertCentsToCash, type Cents, type Quantity } from '@common/money';
 import type { ChainAction } from '@common/signed-actions';
-
-import type { SignedAction } from './action-types';
-import { accountAbi } from './contract-abis';
+import type { SignedAction } from '@server/chain/actions/action-types';
+import { accountAbi } from '@server/chain/contract-abis';
 
 export type ContractAuthorization = ContractFunctionArgs<
   typeof accountAbi,

@@ -1,8 +1,7 @@
 import { and, eq, inArray, lt, ne } from 'drizzle-orm';
 
+import { chainActions, type StoredAction } from '@server/chain/chain.schema';
 import type { Executor } from '@server/database/client';
-
-import { chainActions, type StoredAction } from './chain.schema';
 
 export async function insertAction(db: Executor, action: Omit<StoredAction, 'id'>): Promise<void> {
   await db.insert(chainActions).values(action);

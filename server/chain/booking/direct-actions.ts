@@ -1,13 +1,13 @@
 import type { Address } from 'viem';
 
+import { getCallFlows, getFlowQuantity } from '@server/chain/accounts/call-flows';
+import { listActions } from '@server/chain/actions/actions.repository';
+import { revokeAction } from '@server/chain/actions/actions.service';
+import { findAssetByToken } from '@server/chain/indexer/deposit-events';
+import type { ChainHandlers, DirectActionEvent } from '@server/chain/indexer/event-types';
 import { getBalance, type UserTransaction } from '@server/ledger/user-transaction';
 
 import { getActionHandler } from './action-outcomes';
-import { listActions } from './actions.repository';
-import { revokeAction } from './actions.service';
-import { getCallFlows, getFlowQuantity } from './call-flows';
-import { findAssetByToken } from './deposit-events';
-import type { ChainHandlers, DirectActionEvent } from './event-types';
 import { closeNotice } from './exit-notices';
 
 async function revokeActionsSpending(transaction: UserTransaction, token: Address): Promise<void> {

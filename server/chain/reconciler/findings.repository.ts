@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
 
+import { findings, type Finding } from '@server/chain/chain.schema';
 import type { Executor } from '@server/database/client';
-
-import { findings, type Finding } from './chain.schema';
 
 export function listFindings(db: Executor): Promise<Finding[]> {
   return db.select().from(findings).orderBy(findings.userId, findings.symbol);

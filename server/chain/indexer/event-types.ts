@@ -2,9 +2,8 @@ import type { Address, Hash, Hex } from 'viem';
 
 import type { Quantity } from '@common/money';
 import type { ChainAction } from '@common/signed-actions';
+import type { ActionHandlers } from '@server/chain/actions/action-types';
 import type { UserTransaction } from '@server/ledger/user-transaction';
-
-import type { ActionHandlers } from './action-types';
 
 /** `sender` and `txHash` are null for native coin that a contract sent, which leaves no log. */
 export type DepositEvent = {

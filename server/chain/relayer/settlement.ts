@@ -3,16 +3,16 @@ import { decodeFunctionResult, encodeFunctionData, type Address } from 'viem';
 import { divideIntegers, getMinimum, sumIntegers } from '@common/decimal';
 import { CASH_SYMBOL, convertCashToCents, convertCentsToCash, type Quantity } from '@common/money';
 import { getAsset, type Catalogue } from '@server/catalogue';
+import type { SettlementCall } from '@server/chain/accounts/account-calls';
+import { getCallFlows, getFlowQuantity } from '@server/chain/accounts/call-flows';
+import type { ChainContext } from '@server/chain/chain-client';
+import type { StoredAction } from '@server/chain/chain.schema';
+import { accountAbi } from '@server/chain/contract-abis';
 import type { User } from '@server/database/users.schema';
 import { getTotalQuantity, type Balance } from '@server/ledger/balance';
 import type { JournalEntry } from '@server/ledger/journal-entry';
 import { getBalance } from '@server/ledger/user-transaction';
 
-import type { SettlementCall } from './account-calls';
-import { getCallFlows, getFlowQuantity } from './call-flows';
-import type { ChainContext } from './chain-client';
-import type { StoredAction } from './chain.schema';
-import { accountAbi } from './contract-abis';
 import { simulateRelay } from './relay-calls';
 
 /** One user's state, read at one instant. */

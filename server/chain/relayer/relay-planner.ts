@@ -1,15 +1,19 @@
 import { CASH_SYMBOL } from '@common/money';
+import type { AccountCall } from '@server/chain/accounts/account-calls';
+import {
+  listActions,
+  listUserIdsWithQueuedActions,
+  updateAction,
+} from '@server/chain/actions/actions.repository';
+import type { ChainContext } from '@server/chain/chain-client';
+import type { StoredAction } from '@server/chain/chain.schema';
 import { runConsistentRead } from '@server/database/client';
 import { getUser } from '@server/database/users.repository';
 import { listBalances } from '@server/ledger/journal.repository';
 import { withUserLock } from '@server/ledger/user-lock';
 import { getBalance, type UserTransaction } from '@server/ledger/user-transaction';
 
-import type { AccountCall } from './account-calls';
-import { listActions, listUserIdsWithQueuedActions, updateAction } from './actions.repository';
 import { MAX_UNMINED_RELAYS } from './broadcaster';
-import type { ChainContext } from './chain-client';
-import type { StoredAction } from './chain.schema';
 import { hasOpenSettlement, insertRelay, listUnminedRelays } from './relays.repository';
 import { getChainQuantity, planSettlement, type Position } from './settlement';
 import { deferSettlement, listUserIdsToSettle } from './settlement.repository';

@@ -2,10 +2,9 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 
 import { CASH_SYMBOL } from '@common/money';
+import { chainRelays, exitNotices, settlementDeferrals } from '@server/chain/chain.schema';
 import type { Executor } from '@server/database/client';
 import { balances } from '@server/ledger/ledger.schema';
-
-import { chainRelays, exitNotices, settlementDeferrals } from './chain.schema';
 
 const RETRY_DELAY_MINUTES = 5;
 
