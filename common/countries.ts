@@ -16,7 +16,9 @@ export function getCountryName(code: string): string {
 
 /** Returns every country, sorted by name. */
 export function listCountries(): Country[] {
+  // On Hermes, `localeCompare` constructs a collator for every comparison, which can take seconds.
+  const collator = new Intl.Collator('en');
   return Array.from(NAMES_BY_CODE, ([code, name]) => ({ code, name })).sort((left, right) =>
-    left.name.localeCompare(right.name, 'en'),
+    collator.compare(left.name, right.name),
   );
 }

@@ -17,7 +17,7 @@ import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
-import { ConfirmDialog } from './confirm-dialog';
+import { DiscardDialog } from './discard-dialog';
 import { IconButton } from './icon-button';
 import { SCROLL_VIEW_PROPS } from './screen';
 
@@ -120,15 +120,7 @@ export function BottomSheet({
         </Animated.View>
       </KeyboardAvoidingView>
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="They haven’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
+        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
       )}
     </Modal>
   );

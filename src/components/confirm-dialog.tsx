@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View, type ModalProps } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
@@ -9,7 +9,7 @@ import { AppText } from './app-text';
 import { Button } from './button';
 import { ErrorNotice } from './notice';
 
-type ConfirmDialogProps = {
+type ConfirmDialogProps = Pick<ModalProps, 'visible' | 'onDismiss'> & {
   title: string;
   message: string;
   confirmLabel: string;
@@ -21,7 +21,7 @@ type ConfirmDialogProps = {
   error?: unknown;
 };
 
-/** It is open while it is mounted. */
+/** It is open while it is mounted, unless `visible` is false. */
 export function ConfirmDialog({
   title,
   message,
@@ -32,11 +32,13 @@ export function ConfirmDialog({
   isDestructive,
   isPending,
   error,
+  ...modalProps
 }: ConfirmDialogProps): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
+      {...modalProps}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

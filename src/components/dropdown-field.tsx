@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform, StatusBar, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { RADII, SPACING } from '@/constants/theme';
@@ -139,6 +139,8 @@ const useStyles = createThemedStyles((palette) => ({
     ...Platform.select({ web: { visibility: 'hidden' }, default: { opacity: 0 } }),
   },
   list: {
+    // The library adds the height of Android's status bar, which an edge-to-edge window already includes.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     marginVertical: SPACING.xs,
     borderWidth: 1,

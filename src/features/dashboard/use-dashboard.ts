@@ -5,6 +5,7 @@ import { shallow } from 'zustand/shallow';
 
 import type { QueryView } from '@/components/query-view';
 import { useApiQuery } from '@/hooks/use-api-query';
+import { useTimeZone } from '@/hooks/use-date-formatter';
 import { useIsOffline } from '@/state/connection-store';
 import { usePreference } from '@/state/preferences-store';
 import { usePriceStore } from '@/state/price-store';
@@ -72,6 +73,7 @@ export function useDashboard(): DashboardQuery {
   );
   const newest = useStore(responseCacheStore, findNewestDashboard);
   const ticks = useTicks();
+  const timeZone = useTimeZone();
   const isOffline = useIsOffline();
 
   const nextPointAt = data?.nextPointAt;
@@ -85,7 +87,7 @@ export function useDashboard(): DashboardQuery {
   const dashboard = !data || isOutdated ? newest : data;
   const substituteStatus = isFetching && !isOffline ? 'loading' : 'unavailable';
   return {
-    data: dashboard && repriceDashboard(dashboard, ticks),
+    data: dashboard && { ...repriceDashboard(dashboard, ticks), timeZone },
     rangeStatus: dashboard?.range === range ? 'ready' : substituteStatus,
     dataUpdatedAt,
     error,
