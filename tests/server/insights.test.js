@@ -90,6 +90,16 @@ test('the top five merchants are ranked by spend less refunds', async () => {
   );
 });
 
+test('merchant names that differ only in letter case are one merchant', async () => {
+  const { user, terminal } = await createCardholder(stack, { usd: '100' });
+  await terminal.clear({ ref: 'a', usd: '20', merchant: 'City Taxi' });
+  await terminal.clear({ ref: 'b', usd: '3', merchant: 'CITY TAXI' });
+  assert.deepEqual(
+    (await getInsights(user)).topMerchants.map(({ name, spentUsd }) => [name, spentUsd]),
+    [['City Taxi', '23.00']],
+  );
+});
+
 test("the trend follows the user's local days", async () => {
   const { user, terminal } = await createCardholder(stack, {
     usd: '100',

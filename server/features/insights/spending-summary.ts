@@ -18,15 +18,16 @@ function compareBySpent(left: MerchantSpending, right: MerchantSpending): number
   return Number(getSpent(right) - getSpent(left)) || left.name.localeCompare(right.name);
 }
 
-/** Sums the rows that share `key`, largest first. A sum keeps the other label of its largest row. */
+/** Sums the rows that share `key` in any letter case, largest first. A sum keeps the other label of its largest row. */
 function sumRowsBy(key: 'name' | 'category', rows: MerchantSpending[]): MerchantSpending[] {
   const sums = new Map<string, MerchantSpending>();
   for (const row of rows.toSorted(compareBySpent)) {
-    const sum = sums.get(row[key]) ?? { ...row, purchases: 0n, refunds: 0n, purchaseCount: 0 };
+    const groupKey = row[key].toLowerCase();
+    const sum = sums.get(groupKey) ?? { ...row, purchases: 0n, refunds: 0n, purchaseCount: 0 };
     sum.purchases += row.purchases;
     sum.refunds += row.refunds;
     sum.purchaseCount += row.purchaseCount;
-    sums.set(row[key], sum);
+    sums.set(groupKey, sum);
   }
   return [...sums.values()].sort(compareBySpent);
 }
