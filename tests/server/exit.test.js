@@ -21,7 +21,7 @@ import { getAsset } from '@server/catalogue';
 import { assertFields } from '../support/assert-fields.js';
 import { APPROVED, createCardholder, createDecline } from '../support/cardholder.js';
 import { createAddress, readChainBalance } from '../support/chain-transactions.js';
-import { giveNotice, sendDirectCall } from '../support/direct-actions.js';
+import { executeDirectAction, giveNotice, sendDirectCall } from '../support/direct-actions.js';
 import { START_TIME, startTestStack } from '../support/test-stack.js';
 import { waitForOrder } from '../support/trader.js';
 import {
@@ -44,13 +44,6 @@ async function giveConfirmedNotice(user, action) {
   const call = await giveNotice(stack.chain, user, action);
   await stack.waitUntilIdle();
   return call;
-}
-
-async function executeDirectly(user, action) {
-  const call = await giveConfirmedNotice(user, action);
-  await stack.advanceTime(addHours(stack.clock.now(), 1));
-  await sendDirectCall(stack.chain, user, call);
-  await stack.waitUntilIdle();
 }
 
 async function runAndStop(service, work) {
@@ -113,7 +106,7 @@ test('with the server stopped a passkey takes everything out, and a restart book
 test('an exit comes out of Spendable and then Savings', async () => {
   const user = await createFundedUser(stack, { USDC: '100' });
   await moveIntoSavings(user, '60');
-  await executeDirectly(user, buildExit('USDC', 55_000_000n));
+  await executeDirectAction(stack, user, buildExit('USDC', 55_000_000n));
   assertFields(await getBalances(user), { spendableUsd: '0.00', savingsUsd: '45.00' });
 });
 
@@ -135,7 +128,7 @@ test('a notice freezes the card until it lapses', async () => {
 
 test('the card works again once the exit is booked', async () => {
   const { user, terminal } = await createCardholder(stack, { usd: '100' });
-  await executeDirectly(user, buildExit('USDC', 10_000_000n));
+  await executeDirectAction(stack, user, buildExit('USDC', 10_000_000n));
   assert.deepEqual(await terminal.authorize({ ref: 'coffee', usd: '1' }), APPROVED);
 });
 
@@ -143,7 +136,7 @@ test('an exit cannot take the money of a card hold', async () => {
   const { user, terminal } = await createCardholder(stack, { usd: '100' });
   await terminal.authorize({ ref: 'hotel', usd: '30' });
   const exit = buildExit('USDC');
-  await executeDirectly(user, exit);
+  await executeDirectAction(stack, user, exit);
   assert.equal(await readChainBalance(stack.chain, 'USDC', exit.to), '70');
   assertFields(await getBalances(user), { spendableUsd: '0.00', onHoldUsd: '30.00' });
   await assertReconciled(stack, user);
@@ -155,7 +148,7 @@ test('lowering the card limit first does not let an exit take the money of a hol
   await updateCard(user, { dailyLimitUsd: '1' });
   await stack.waitUntilIdle();
   const exit = buildExit('USDC');
-  await executeDirectly(user, exit);
+  await executeDirectAction(stack, user, exit);
   assert.equal(await readChainBalance(stack.chain, 'USDC', exit.to), '70');
 });
 
@@ -174,14 +167,14 @@ test('the operator bears an auto-sale that it could not collect before the exit'
   await depositAsset(stack, user, 'ETH', '1');
   await stack.chain.setOraclePrices({ ETH: '3000' });
   await terminal.authorize({ ref: 'dinner', usd: '100' });
-  await executeDirectly(user, buildExit('ETH'));
+  await executeDirectAction(stack, user, buildExit('ETH'));
   assertFields(await getLatestTransfer(user), { kind: 'withdrawal', qty: '0.9495' });
   await assertReconciled(stack, user);
 });
 
 test('card terms that are set without the server reach the card', async () => {
   const { user } = await createCardholder(stack);
-  await executeDirectly(user, {
+  await executeDirectAction(stack, user, {
     type: 'SetCardTerms',
     dailyLimit: 5_000_000n,
     monthlyLimit: 50_000_000n,
@@ -199,7 +192,7 @@ test('an exit of units that a resting sale holds ends that order', async () => {
   await publishPrices(stack, { AAPL: '200' });
   await depositAsset(stack, user, 'AAPL', '3');
   const order = await placeOrder(user, { symbol: 'AAPL', side: 'sell', qty: '2' });
-  await executeDirectly(user, buildExit('AAPL'));
+  await executeDirectAction(stack, user, buildExit('AAPL'));
   assert.match((await waitForOrder(stack, user, order)).status, /^(cancelled|failed)$/);
   assertFields(await getBalances(user), { totalUsd: '0.00' });
   await assertReconciled(stack, user);

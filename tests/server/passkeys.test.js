@@ -10,7 +10,7 @@ import { depositAsset, requestWithdrawal } from '@dev/client/transfer-actions';
 import { createSoftwarePasskey } from '@dev/passkeys/software-passkey';
 
 import { compiledAbis, connectToChain, createAddress } from '../support/chain-transactions.js';
-import { giveNotice, sendDirectCall } from '../support/direct-actions.js';
+import { executeDirectAction } from '../support/direct-actions.js';
 import { startTestStack } from '../support/test-stack.js';
 
 const APPLE_APP_ID = 'ABCDE12345.app.onefold.wallet';
@@ -51,13 +51,6 @@ async function createTwoPasskeyAccount() {
   const secondSession = await signInUser(stack, secondPasskey);
   const [firstItem, secondItem] = await listPasskeys(firstSession);
   return { firstSession, secondSession, firstItem, secondItem };
-}
-
-async function executeDirectAction(user, action) {
-  const call = await giveNotice(stack.chain, user, action);
-  await stack.advanceTime(addHours(stack.clock.now(), 1));
-  await sendDirectCall(stack.chain, user, call);
-  await stack.waitUntilIdle();
 }
 
 /** Runs `submitAction` while the chain is already past the deadline, so that the action is voided. */
@@ -194,7 +187,7 @@ test('a voided removal makes the passkey active again', async () => {
 test('a key that was added directly on chain is listed, and can be removed', async () => {
   const { firstSession } = await createTwoPasskeyAccount();
   const externalKey = createPasskey();
-  await executeDirectAction(firstSession, buildAddPasskeyAction(externalKey.publicKey));
+  await executeDirectAction(stack, firstSession, buildAddPasskeyAction(externalKey.publicKey));
   const externalItem = (await listPasskeys(firstSession)).find((item) => item.external);
   assert.deepEqual(externalItem.publicKey, externalKey.publicKey);
 
@@ -205,7 +198,7 @@ test('a key that was added directly on chain is listed, and can be removed', asy
 
 test('a passkey that was removed directly on chain loses its sessions', async () => {
   const { firstSession, secondSession, secondItem } = await createTwoPasskeyAccount();
-  await executeDirectAction(firstSession, buildRemovePasskeyAction(secondItem.publicKey));
+  await executeDirectAction(stack, firstSession, buildRemovePasskeyAction(secondItem.publicKey));
   await assert.rejects(listPasskeys(secondSession), { code: 'unauthenticated' });
 });
 

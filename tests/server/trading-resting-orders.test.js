@@ -4,14 +4,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { getNextMarketOpen } from '@common/market-hours';
+import { buildRemovePasskeyAction } from '@common/passkey-actions';
 import { signInUser } from '@dev/client/api-user';
 import { addPasskey, removePasskey } from '@dev/client/passkey-actions';
 import { publishPrices } from '@dev/client/price-actions';
 import { confirmQuote, placeOrder, requestQuote } from '@dev/client/trading-actions';
 import { createSoftwarePasskey } from '@dev/passkeys/software-passkey';
-import { reconcileLedger } from '@server/chain/reconciler';
+import { reconcileLedger } from '@server/chain/reconciler/reconciler';
 
 import { assertFields } from '../support/assert-fields.js';
+import { executeDirectAction } from '../support/direct-actions.js';
 import { startTestStack } from '../support/test-stack.js';
 import {
   createTrader,
@@ -187,6 +189,18 @@ test('removing a passkey cancels and releases only the resting orders that it si
     spendableUsd: '200.00',
     pendingOrders: [firstOrder],
   });
+});
+
+test('removing a passkey directly on chain releases its resting order before the open', async () => {
+  const user = await createTraderAtClose();
+  const secondPasskey = createSoftwarePasskey({ origin: stack.appOrigin });
+  await addPasskey(user, secondPasskey);
+  await stack.waitUntilIdle();
+  await placeOrder(await signInUser(stack, secondPasskey), BUY);
+
+  await executeDirectAction(stack, user, buildRemovePasskeyAction(secondPasskey.publicKey));
+
+  assertFields(await getPosition(user, 'AAPL'), { spendableUsd: '200.00', pendingOrders: [] });
 });
 
 test('a filled order cannot be cancelled', async () => {

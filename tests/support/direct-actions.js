@@ -1,9 +1,13 @@
+import { addHours } from 'date-fns/addHours';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { randomBytes } from 'node:crypto';
 import { bytesToHex, concatHex, encodeFunctionData, stringToHex } from 'viem';
 
 import { signAction } from '@common/passkey-authenticator';
-import { buildContractAuthorization, encodeAccountCall } from '@server/chain/account-calls';
+import {
+  buildContractAuthorization,
+  encodeAccountCall,
+} from '@server/chain/accounts/account-calls';
 
 import { compiledAbis, sendTransaction } from './chain-transactions.js';
 
@@ -43,4 +47,13 @@ export async function giveNotice(chain, user, action) {
   await deployAccount(chain, user);
   await sendDirectCall(chain, user, call);
   return call;
+}
+
+/** Gives notice of `action`, advances the clock by the notice period, and executes it. */
+export async function executeDirectAction(stack, user, action) {
+  const call = await giveNotice(stack.chain, user, action);
+  await stack.waitUntilIdle();
+  await stack.advanceTime(addHours(stack.clock.now(), 1));
+  await sendDirectCall(stack.chain, user, call);
+  await stack.waitUntilIdle();
 }

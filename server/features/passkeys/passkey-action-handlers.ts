@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { PublicKey } from '@common/signed-actions';
-import type { ActionHandlers } from '@server/chain/action-types';
+import type { ActionHandlers } from '@server/chain/actions/action-types';
 import { publishAccountChange } from '@server/database/stream-events';
 import type { Passkey } from '@server/features/accounts/accounts.schema';
 import {
@@ -11,6 +11,7 @@ import {
   updatePasskey,
 } from '@server/features/accounts/credentials.repository';
 import { endSessions } from '@server/features/accounts/sessions.service';
+import { cancelOrdersOfRemovedPasskey } from '@server/features/trading/resting-orders';
 import type { UserTransaction } from '@server/ledger/user-transaction';
 
 type PasskeyChange = (transaction: UserTransaction, passkey: Passkey) => Promise<void>;
@@ -80,7 +81,9 @@ export const passkeyActionHandlers: Pick<ActionHandlers, 'AddPasskey' | 'RemoveP
     onVoided: createOutcomeHandler(activatePasskey),
     async onDirectAction(transaction, action) {
       const passkey = await findPasskeyByKey(transaction, action);
-      if (passkey) await discardPasskey(transaction, passkey);
+      if (!passkey) return;
+      await cancelOrdersOfRemovedPasskey(transaction, passkey.publicKey);
+      await discardPasskey(transaction, passkey);
     },
   },
 };
