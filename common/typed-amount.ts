@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
 import { parseDecimal, serializeDecimal } from './decimal';
+import { CASH_SYMBOL } from './money';
 
 /** `amount` is a decimal string as the API takes it. `error` is a message for the user. */
 export type TypedAmount = { amount: string; error?: never } | { amount?: never; error: string };
 
 const MAX_WHOLE_DIGITS = 12;
+const DOLLAR_UNITS = ['USD', CASH_SYMBOL];
 
 // Each pattern captures the whole part and the fraction. The first match wins.
 const AMOUNT_PATTERNS = [
@@ -21,8 +23,11 @@ const NEGATIVE_PATTERN = /^[-−–]/;
 
 const NOT_POSITIVE_MESSAGE = 'Enter an amount above zero.';
 
-/** Reads a positive amount with at most `decimals` fraction digits. It never rounds or guesses. */
-export function parseTypedAmount(input: string, decimals: number): TypedAmount {
+/** Reads a positive amount of `unit` with at most `decimals` fraction digits. It never rounds or guesses. */
+export function parseTypedAmount(input: string, decimals: number, unit = 'USD'): TypedAmount {
+  if (input.includes('$') && !DOLLAR_UNITS.includes(unit)) {
+    return { error: `Enter the amount in ${unit}, not in dollars.` };
+  }
   const text = input.trim().replace(/^\$\s*/, '');
   if (text === '') return { error: 'Enter an amount.' };
   if (NEGATIVE_PATTERN.test(text)) return { error: NOT_POSITIVE_MESSAGE };
@@ -51,9 +56,9 @@ export function parseTypedAmount(input: string, decimals: number): TypedAmount {
 }
 
 /** `parseTypedAmount` as a form field: typed text in, decimal string out. */
-export function createTypedAmountSchema(decimals: number): z.ZodType<string, string> {
+export function createTypedAmountSchema(decimals: number, unit = 'USD'): z.ZodType<string, string> {
   return z.string().transform((input, context) => {
-    const { amount, error } = parseTypedAmount(input, decimals);
+    const { amount, error } = parseTypedAmount(input, decimals, unit);
     if (amount !== undefined) return amount;
     context.addIssue({ code: 'custom', message: error });
     return z.NEVER;

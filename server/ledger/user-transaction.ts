@@ -1,4 +1,5 @@
 import { ApiError } from '@common/api/api-error';
+import { groupThousands } from '@common/display-digits';
 import { CASH_SYMBOL, convertCashToCents, serializeUsd, type Cents } from '@common/money';
 import type { ServerContext } from '@server/context';
 import type { Executor } from '@server/database/client';
@@ -34,13 +35,13 @@ export function requireSpendable(transaction: UserTransaction, amount: Cents): v
   if (spendable < 0n) {
     throw new ApiError(
       'insufficient',
-      `You owe $${serializeUsd(-spendable)} for card purchases. Repay it first.`,
+      `You owe $${groupThousands(serializeUsd(-spendable))} for card purchases. Repay it first.`,
     );
   }
   if (spendable < amount) {
     throw new ApiError(
       'insufficient',
-      `That is more than the $${serializeUsd(spendable)} you can spend.`,
+      `That is more than the $${groupThousands(serializeUsd(spendable))} you can spend.`,
     );
   }
 }

@@ -26,7 +26,7 @@ type WriteSenderParts = {
   createIdempotencyKey(): string;
 };
 
-type SendWrite = <Key extends WriteKey>(
+export type SendWrite = <Key extends WriteKey>(
   key: Key,
   input: WriteInput<Key>,
 ) => Promise<RouteResponse<Key>>;

@@ -64,7 +64,7 @@ export function AmountField({
           Boolean(error) && styles.invalidAmount,
         ]}
       >
-        {isUsd && (
+        {isUsd && !value.includes('$') && (
           <AppText
             aria-hidden
             allowFontScaling={false}

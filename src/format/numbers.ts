@@ -4,8 +4,12 @@ import {
   getPowerOfTen,
   parseDecimal,
   serializeDecimal,
-  type Rounding,
 } from '@common/decimal';
+import {
+  countSignificantFractionDigits,
+  groupThousands,
+  truncateQuantity,
+} from '@common/display-digits';
 import { PRICE_DECIMALS, serializeUsd, USD_DECIMALS, type Cents } from '@common/money';
 
 /** A decimal string from the API, or whole cents. */
@@ -16,23 +20,17 @@ export type Sign = -1 | 0 | 1;
 const MINUS_SIGN = '−';
 export const SIGN_PREFIXES = { [-1]: MINUS_SIGN, 0: '', 1: '+' };
 const PERCENT_FRACTION_DIGITS = 2;
-const SIGNIFICANT_DIGITS = 4;
-const QUANTITY_FRACTION_DIGITS = 6;
 
 /** Rounds the magnitude of `decimal` and groups its thousands. A value that rounds to zero has sign 0. */
 function roundDecimal(
   decimal: string,
   minFractionDigits: number,
   maxFractionDigits: number,
-  rounding: Rounding = 'halfUp',
 ): { sign: Sign; digits: string } {
   const value = parseDecimal(decimal, PRICE_DECIMALS);
   const divisor = getPowerOfTen(PRICE_DECIMALS - maxFractionDigits);
-  const magnitude = divideIntegers(getAbsolute(value), divisor, rounding);
-  const digits = serializeDecimal(magnitude, maxFractionDigits, minFractionDigits).replace(
-    /^\d+/,
-    (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','),
-  );
+  const magnitude = divideIntegers(getAbsolute(value), divisor, 'halfUp');
+  const digits = groupThousands(serializeDecimal(magnitude, maxFractionDigits, minFractionDigits));
   if (magnitude === 0n) return { sign: 0, digits };
   return { sign: value < 0n ? -1 : 1, digits };
 }
@@ -47,13 +45,6 @@ function roundUsd(
 
 function getNegativePrefix(sign: Sign): string {
   return sign < 0 ? MINUS_SIGN : '';
-}
-
-/** Returns the fraction digits that show four significant digits of a value below 1, otherwise 0. */
-function countSignificantFractionDigits(decimal: string): number {
-  const leadingZeros = /^-?0\.(0*)/.exec(decimal)?.[1];
-  if (leadingZeros === undefined) return 0;
-  return Math.min(leadingZeros.length + SIGNIFICANT_DIGITS, PRICE_DECIMALS);
 }
 
 /** Returns the sign of an amount or a percentage as it is displayed, with two fraction digits. */
@@ -85,20 +76,32 @@ export function formatPrice(priceUsd: string): string {
   return `$${roundDecimal(priceUsd, USD_DECIMALS, fractionDigits).digits}`;
 }
 
-/** 0.036214 BTC. It truncates, so that it never shows more than the user has. */
+/** $0.0000123456, with every digit: for the price of a quote or an order. */
+export function formatExactPrice(priceUsd: string): string {
+  return `$${roundDecimal(priceUsd, USD_DECIMALS, PRICE_DECIMALS).digits}`;
+}
+
+/** 0.036214 BTC */
 export function formatQuantity(quantity: string, symbol: string): string {
-  const fractionDigits = Math.max(
-    QUANTITY_FRACTION_DIGITS,
-    countSignificantFractionDigits(quantity),
-  );
-  const { sign, digits } = roundDecimal(quantity, 0, fractionDigits, 'down');
-  return `${getNegativePrefix(sign)}${digits} ${symbol}`;
+  return formatExactQuantity(truncateQuantity(quantity), symbol);
 }
 
 /** 0.03621487 BTC, with every digit: for what the user signs, and for receipts. */
 export function formatExactQuantity(quantity: string, symbol: string): string {
   const { sign, digits } = roundDecimal(quantity, 0, PRICE_DECIMALS);
   return `${getNegativePrefix(sign)}${digits} ${symbol}`;
+}
+
+/** Splits 1234.03621487 into 1,234.036214 and 87, where `formatQuantity` truncates it. */
+export function splitExactQuantity(quantity: string): {
+  leadingDigits: string;
+  trailingDigits: string;
+} {
+  const truncatedQuantity = truncateQuantity(quantity);
+  return {
+    leadingDigits: groupThousands(truncatedQuantity),
+    trailingDigits: quantity.slice(truncatedQuantity.length),
+  };
 }
 
 /** 4.00% or −1.24% */

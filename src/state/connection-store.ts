@@ -1,5 +1,8 @@
 import { create } from 'zustand';
 
+import { ConnectionError } from '@/api/backend';
+import type { RouteKey } from '@common/api/route-table';
+
 type Connection = {
   /** The latest evidence from a request or from the reachability probe. */
   isReachable: boolean;
@@ -16,6 +19,13 @@ function selectIsOffline({ isReachable, slowReadCount }: Connection): boolean {
 /** True when the device has no network, or the server is unreachable or slow. */
 export function useIsOffline(): boolean {
   return useConnectionStore(selectIsOffline);
+}
+
+/** Throws while the app is offline, so that a write is never queued. */
+export function requireOnline(key: RouteKey): void {
+  if (selectIsOffline(useConnectionStore.getState())) {
+    throw new ConnectionError(`${key} was not sent because the app is offline`);
+  }
 }
 
 /** Unlike `useIsOffline`, this stays true while the server is only slow. */

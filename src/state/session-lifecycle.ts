@@ -1,14 +1,17 @@
 import type { SessionGrant } from '@common/api/accounts.api';
 
+import { deleteExportedFile } from './exported-file';
 import { clearPrices } from './price-store';
 import { queryClient } from './query-client';
 import { cacheResponse, clearResponseCache } from './response-cache';
 import { useSessionStore } from './session-store';
+import { clearUnconfirmedWrites } from './unconfirmed-write-store';
 
 function clearAccountData(): void {
   queryClient.clear();
   clearResponseCache();
   clearPrices();
+  clearUnconfirmedWrites();
 }
 
 export function startSession({ token, user }: SessionGrant): void {
@@ -21,4 +24,5 @@ export function startSession({ token, user }: SessionGrant): void {
 export function endSession(): void {
   clearAccountData();
   useSessionStore.setState({ session: null });
+  deleteExportedFile();
 }

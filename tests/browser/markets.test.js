@@ -7,6 +7,7 @@ import { signUpUser } from '@dev/client/api-user';
 import { publishPrices } from '@dev/client/price-actions';
 
 import { startBrowserTests } from '../support/browser.js';
+import { getButton } from '../support/locators.js';
 
 const { stack, openApp } = await startBrowserTests();
 const user = await signUpUser(stack);
@@ -15,10 +16,6 @@ await publishPrices(stack, { BTC: '25000' }, subHours(stack.clock.now(), 5 * 24)
 await publishPrices(stack, { BTC: '40000' }, subHours(stack.clock.now(), 25));
 
 beforeEach(() => publishPrices(stack, { BTC: '50000', SHIB: '0.00001234', AAPL: '200' }));
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function waitForCachedPrices(page) {
   function hasCachedPrices() {

@@ -8,15 +8,12 @@ import { depositAsset } from '@dev/client/transfer-actions';
 
 import { assertFields } from '../support/assert-fields.js';
 import { startBrowserTests } from '../support/browser.js';
+import { getButton } from '../support/locators.js';
 import { createTrader, getPosition, getSpendableUsd } from '../support/trader.js';
 
 const { stack, openApp } = await startBrowserTests({ environment: { TRADE_FEE_PCT: '0.30' } });
 
 beforeEach(() => publishPrices(stack, { BTC: '50000', AAPL: '200' }));
-
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 async function openSheet(user, { symbol = 'BTC', side = 'Buy', usd } = {}) {
   const app = await openApp({ user, path: `/instrument/${symbol}` });
@@ -117,6 +114,7 @@ test('Max sells the whole position, less the fee', async () => {
   const { page, sheet } = await openSheet(user, { side: 'Sell' });
   await getButton(sheet, 'Max').click();
   assert.match(await readQuote(sheet), /You sell 0\.00123456 BTC .* Total you get \$61\.53/);
+  assert.equal(await sheet.getByRole('textbox').inputValue(), '0.001234');
 
   await getButton(sheet, 'Confirm').click();
   await waitForOrderStatus(page, 'Filled');
@@ -134,16 +132,19 @@ test('a cancelled passkey shows "Passkey required" and keeps the form', async ()
   assert.equal(await getSpendableUsd(user), '100.00');
 });
 
-test('a retry after a lost reply buys once, even after the sheet closed and the quote expired', async () => {
+test('a retry after a lost reply buys once, even after leaving the screen and the quote’s expiry', async () => {
   const user = await createTrader(stack);
   const { page, sheet, network, passkeys } = await openSheet(user, { usd: '40' });
   await network.dropNextResponse('/orders');
   await getButton(sheet, 'Confirm').click();
   await sheet.getByText('We didn’t hear back').waitFor();
   await getButton(sheet, 'Close').click();
+  await getButton(page, 'Back').click();
   await advanceSeconds(16);
 
+  await getButton(page, /^Bitcoin/).click();
   await getButton(page, 'Buy').click();
+  assert.equal(await sheet.getByRole('textbox').inputValue(), '40.00');
   await getButton(sheet, 'Try again').click();
   await waitForOrderStatus(page, 'Filled');
   assert.equal(await passkeys.getPromptCount(), 1);

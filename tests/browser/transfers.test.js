@@ -147,14 +147,23 @@ describe('Savings', () => {
     assertFields(await getBalances(user), { savingsUsd: '0.01' });
   });
 
-  test('moves the money once on a retry after a lost response', async () => {
+  test('moves the money once on a retry from a reopened sheet after a lost response', async () => {
     const { user, page, network } = await openMoveIn('40');
     await network.dropNextResponse('/savings/in');
     await getButton(page, 'Move to Savings').click();
     await waitForRole(page, 'alert', 'We didn’t hear back');
-    await getButton(page, 'Move to Savings').click();
+    await getButton(page, 'Close').click();
+    await getButton(page, 'Move in').click();
+    await getButton(page, 'Try again').click();
     await waitForRole(page, 'alert', 'moved to Savings');
     assertFields(await getBalances(user), { savingsUsd: '40.00' });
+  });
+
+  test('asks before it discards the amount', async () => {
+    const { page } = await openMoveIn('40');
+    await getButton(page, 'Close').click();
+    await getButton(page, 'Keep editing').click();
+    assert.equal(await getAmountField(page).inputValue(), '40');
   });
 
   test('is disabled offline, with the reason', async () => {
@@ -191,16 +200,23 @@ describe('Withdraw', () => {
     assertFields(await getBalances(user), { totalUsd: '89.50' });
   });
 
-  test('sends once on a retry after a lost response, even if the fee has moved since', async () => {
+  test('sends once on a retry from a reopened screen after a lost response, even if the fee has moved since', async () => {
     const { page, network } = await openFundedApp('/withdraw?symbol=ETH', { ETH: '0.1' });
     const to = await reviewWithdrawal(page, '0,024');
     await network.dropNextResponse('/withdrawals');
     await getButton(page, 'Confirm withdrawal').click();
     await waitForRole(page, 'alert', 'We didn’t hear back');
     await getButton(page, 'Close').click();
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Discard and leave').click();
     await publishPrices(stack, { ETH: '2010' });
-    await getButton(page, 'Review withdrawal').click();
-    await getButton(page, 'Confirm withdrawal').click();
+
+    await getButton(page, 'Top up').click();
+    await getButton(page, 'Asset: USD Coin').click();
+    await page.getByRole('radio', { name: /^Ethereum\W+ETH/ }).click();
+    await getButton(page, 'Withdraw').click();
+    await reviewWithdrawal(page, '0.024', to);
+    await getButton(page, 'Try again').click();
     await settleWithdrawal(page);
     assert.equal(await readChainBalance(stack.chain, 'ETH', to), '0.024');
   });

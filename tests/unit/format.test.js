@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { createDateFormatter } from '@/format/dates';
 import {
+  formatExactPrice,
   formatExactQuantity,
   formatPercent,
   formatPrice,
@@ -10,6 +11,7 @@ import {
   formatSignedUsd,
   formatUsd,
   formatWholeUsd,
+  splitExactQuantity,
 } from '@/format/numbers';
 
 // It is 01:30 on Tuesday, June 2 in Tokyo.
@@ -17,6 +19,17 @@ const tokyo = createDateFormatter('Asia/Tokyo', () => new Date('2026-06-01T16:30
 
 test('dollars stay exact beyond the precision of a float', () => {
   assert.equal(formatUsd('90071992547409.93'), '$90,071,992,547,409.93');
+});
+
+test('the price of a quote keeps every digit', () => {
+  assert.deepEqual(['8.0512', '50000'].map(formatExactPrice), ['$8.0512', '$50,000.00']);
+});
+
+test('an exact quantity splits without losing a digit', () => {
+  assert.deepEqual(splitExactQuantity('1234.500000000000000001'), {
+    leadingDigits: '1,234.500000',
+    trailingDigits: '000000000001',
+  });
 });
 
 test('a signed amount has a sign unless it rounds to zero', () => {

@@ -5,8 +5,8 @@ import { buildPaymentLink } from '@/features/top-up/payment-link';
 import {
   findFunds,
   formatAvailable,
-  formatQuote,
   getMaxAmountText,
+  getTotalQuantity,
 } from '@/features/withdraw/withdrawal-amounts';
 import { NATIVE_TOKEN_ADDRESS } from '@common/signed-actions';
 
@@ -37,11 +37,16 @@ test('Max is the whole of a balance that is worth no more than the fee', () => {
   assert.equal(getCashMax('0.30'), '0.30');
 });
 
+test('Max of an 18-decimal token shows six decimals', () => {
+  const funds = { availableQuantity: '1.234567890123456789', priceUsd: '2000' };
+  assert.equal(getMaxAmountText(ETH, funds, '0.50'), '1.234317');
+});
+
 test('nothing is available while the user owes money', () => {
   assert.equal(formatAvailable(USDC, { spendableUsd: '-4.00' }), '$0.00 USDC available');
 });
 
 test('the total of a quote keeps every digit', () => {
-  const { total } = formatQuote({ qty: '1', feeQty: '0.000160079399382094' }, ETH);
-  assert.equal(total, '1.000160079399382094 ETH');
+  const total = getTotalQuantity({ qty: '1', feeQty: '0.000160079399382094' }, ETH);
+  assert.equal(total, '1.000160079399382094');
 });

@@ -51,6 +51,14 @@ for (const [input, expectedError] of REFUSED_INPUTS) {
   });
 }
 
+test('$50 is not read as 50 ETH', () => {
+  assert.match(parseTypedAmount('$50', 18, 'ETH').error, /in ETH, not in dollars/);
+});
+
+test('$50 is read as 50 USDC', () => {
+  assert.deepEqual(parseTypedAmount('$50', 2, 'USDC'), { amount: '50' });
+});
+
 test('every amount that the app displays can be typed back', () => {
   const property = fc.property(fc.bigInt(1n, 10n ** 14n - 1n), (cents) => {
     assert.equal(parseUsd(parseTypedAmount(formatUsd(cents), 2).amount), cents);

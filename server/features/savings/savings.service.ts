@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ActivityOfKind } from '@common/api/activity-item';
 import { ApiError } from '@common/api/api-error';
 import type { Savings } from '@common/api/savings.api';
+import { groupThousands } from '@common/display-digits';
 import {
   CASH_SYMBOL,
   convertCashToCents,
@@ -73,7 +74,7 @@ export function moveOutOfSavings(
   if (amount > principal) {
     throw new ApiError(
       'insufficient',
-      `That is more than the $${serializeUsd(principal)} in your savings.`,
+      `That is more than the $${groupThousands(serializeUsd(principal))} in your savings.`,
     );
   }
   return postMove(transaction, 'out', amount);

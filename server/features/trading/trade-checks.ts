@@ -1,6 +1,7 @@
 import { ApiError } from '@common/api/api-error';
 import type { Asset } from '@common/api/assets.api';
 import { serializeDecimal } from '@common/decimal';
+import { groupThousands, truncateQuantity } from '@common/display-digits';
 import { serializeUsd } from '@common/money';
 import { MINIMUM_ORDER } from '@common/trade-action';
 import { getAsset, type Catalogue } from '@server/catalogue';
@@ -42,9 +43,10 @@ export function requireFunds(transaction: UserTransaction, asset: Asset, quote: 
   const { available } = getBalance(transaction, asset.symbol);
   if (available === 0n) throw new ApiError('insufficient', `You have no ${asset.symbol} to sell.`);
   if (available < quote.quantity) {
+    const maximum = groupThousands(truncateQuantity(serializeDecimal(available, asset.decimals)));
     throw new ApiError(
       'insufficient',
-      `That is more than the ${serializeDecimal(available, asset.decimals)} ${asset.symbol} you can sell.`,
+      `That is more than the ${maximum} ${asset.symbol} you can sell.`,
     );
   }
 }

@@ -4,14 +4,15 @@ import { parseRecipient } from '@common/addresses';
 import { ApiError } from '@common/api/api-error';
 import type { Asset } from '@common/api/assets.api';
 import { countFractionDigits, parseDecimal, serializeDecimal } from '@common/decimal';
-import { parseUsd, serializeUsd, type Cents, type Quantity } from '@common/money';
+import { groupThousands, truncateQuantity } from '@common/display-digits';
+import { parseUsd, USD_DECIMALS, type Cents, type Quantity } from '@common/money';
 import {
   calculateMaxWithdrawal,
   getWithdrawalDecimals,
   UNVERIFIED_DAILY_LIMIT,
   type WithdrawalTerms,
 } from '@common/withdrawal-rules';
-import { computeDeskAddress } from '@server/chain/account-address';
+import { computeDeskAddress } from '@server/chain/accounts/account-address';
 import {
   getBalance,
   requireSpendable,
@@ -69,11 +70,11 @@ export async function getWithdrawalTerms(
 export function requireFunds(terms: WithdrawalTerms, quantityWithFee: Quantity): void {
   if (quantityWithFee <= terms.available) return;
   const { symbol, decimals } = terms.asset;
-  const maximum = serializeDecimal(calculateMaxWithdrawal(terms), decimals, 2);
+  const maximum = serializeDecimal(calculateMaxWithdrawal(terms), decimals, USD_DECIMALS);
   const feeNote = terms.networkFee > 0n ? ' after the network fee' : '';
   throw new ApiError(
     'insufficient',
-    `You can withdraw up to ${maximum} ${symbol}${feeNote}.`,
+    `You can withdraw up to ${groupThousands(truncateQuantity(maximum))} ${symbol}${feeNote}.`,
     'qty',
   );
 }
@@ -85,6 +86,6 @@ export async function requireWithinDailyLimit(
   if (user.kycStatus === 'approved') return;
   const withdrawnToday = await sumWithdrawalsSince(db, user.id, user.openDateStartsAt);
   if (withdrawnToday + value <= UNVERIFIED_DAILY_LIMIT) return;
-  const limit = Number(serializeUsd(UNVERIFIED_DAILY_LIMIT)).toLocaleString('en-US');
+  const limit = groupThousands(serializeDecimal(UNVERIFIED_DAILY_LIMIT, USD_DECIMALS));
   throw new ApiError('unverified', `Verify your identity to withdraw more than $${limit} a day.`);
 }

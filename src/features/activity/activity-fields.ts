@@ -1,4 +1,5 @@
 import {
+  formatExactPrice,
   formatExactQuantity,
   formatPercent,
   formatPrice,
@@ -65,7 +66,7 @@ function listTradeFields(trade: ActivityOfKind<'trade'>): OptionalField[] {
     { label: 'Quantity', value: quantity, type: 'amount' },
     {
       label: trade.status === 'filled' ? 'Price' : 'Quoted price',
-      value: formatPrice(trade.priceUsd),
+      value: formatExactPrice(trade.priceUsd),
     },
     ...(trade.resting ? listRestingFields(trade) : []),
     ...listChargeFields(trade),

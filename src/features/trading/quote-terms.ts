@@ -1,7 +1,7 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 
 import { hasErrorCode } from '@/api/request-errors';
-import { formatExactQuantity, formatPrice, formatQuantity, formatUsd } from '@/format/numbers';
+import { formatPrice, formatQuantity, formatUsd } from '@/format/numbers';
 import type { OrderSide } from '@common/api/activity-item';
 import type { Position, Quote } from '@common/api/trading.api';
 import { parsePrice, parseUsd, serializePrice } from '@common/money';
@@ -23,11 +23,14 @@ export function canAffordMinimumOrder({ maxBuyUsd }: Position): boolean {
   return parseUsd(maxBuyUsd) >= MINIMUM_ORDER;
 }
 
-/** The units of a resting buy depend on the opening price. */
-export function formatQuotedQuantity({ side, qty, symbol, restingTerms }: Quote): string {
-  return restingTerms && side === 'buy'
-    ? `About ${formatQuantity(qty, symbol)}`
-    : formatExactQuantity(qty, symbol);
+/** The units of a resting buy depend on the opening price. Returns undefined if the units are exact. */
+export function formatEstimatedQuantity({
+  side,
+  qty,
+  symbol,
+  restingTerms,
+}: Quote): string | undefined {
+  return restingTerms && side === 'buy' ? `About ${formatQuantity(qty, symbol)}` : undefined;
 }
 
 /** The proceeds of a resting sale depend on the opening price. */

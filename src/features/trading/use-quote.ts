@@ -12,8 +12,9 @@ const DEBOUNCE_MS = 350;
 /**
  * Returns the quote for `request`, and never one for an earlier request. It is not a query, because
  * queries refresh by themselves and a quote must not change while the user reads it.
+ * A `pinnedQuote` is used without asking the server.
  */
-export function useQuote(request: QuoteRequest | undefined): QuoteState {
+export function useQuote(request: QuoteRequest | undefined, pinnedQuote?: Quote): QuoteState {
   const { backend } = useAppParts();
   const [refreshCount, setRefreshCount] = useState(0);
   const [result, setResult] = useState<QuoteResult & { requestKey: string }>();
@@ -21,6 +22,7 @@ export function useQuote(request: QuoteRequest | undefined): QuoteState {
 
   const fetchQuote = useEffectEvent(async (signal: AbortSignal) => {
     if (!request) return;
+    if (pinnedQuote) return setResult({ quote: pinnedQuote, requestKey });
     const response = await backend.sendRequest('POST /quotes', { body: request, signal }).then(
       (quote) => ({ quote }),
       (quoteError: Error) => ({ quoteError }),
@@ -40,7 +42,7 @@ export function useQuote(request: QuoteRequest | undefined): QuoteState {
 
   const currentResult = result?.requestKey === requestKey ? result : undefined;
   return {
-    quote: currentResult?.quote,
+    quote: pinnedQuote ?? currentResult?.quote,
     quoteError: currentResult?.quoteError,
     isQuoting: request !== undefined && currentResult === undefined,
     refreshQuote: () => setRefreshCount((count) => count + 1),

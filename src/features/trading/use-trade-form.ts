@@ -4,6 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Asset } from '@common/api/assets.api';
+import { truncateQuantity } from '@common/display-digits';
 import { USD_DECIMALS } from '@common/money';
 import { createTypedAmountSchema, parseTypedAmount } from '@common/typed-amount';
 
@@ -12,13 +13,17 @@ export type TradeUnit = 'amountUsd' | 'qty';
 
 export type TradeForm = {
   unit: TradeUnit;
+  /** USD, or the asset's symbol. */
+  unitLabel: string;
   text: string;
-  /** `text` as a decimal string, if it is valid. */
+  /** The amount as a decimal string, if it is valid. */
   amount: string | undefined;
   error: string | undefined;
   changeText(text: string): void;
-  /** Without `text`, it restores what was last typed in `unit`. */
-  changeUnit(unit: TradeUnit, text?: string): void;
+  /** Restores what was last typed in `unit`. */
+  changeUnit(unit: TradeUnit): void;
+  /** `text` shows `amount` truncated, and `amount` stays exact until the user edits the text. */
+  fillAmount(unit: TradeUnit, amount: string): void;
   validateAmount(): void;
   resetForm(): void;
 };
@@ -28,31 +33,45 @@ const INCOMPLETE_AMOUNT_PATTERN = /^[\s$0.,]*$/;
 
 const EMPTY_DRAFTS: Record<TradeUnit, string> = { amountUsd: '', qty: '' };
 
-export function useTradeForm(asset: Asset): TradeForm {
-  const [unit, setUnit] = useState<TradeUnit>('amountUsd');
+export function useTradeForm(
+  asset: Asset,
+  initialUnit: TradeUnit = 'amountUsd',
+  initialText = '',
+): TradeForm {
+  const [unit, setUnit] = useState(initialUnit);
   const [drafts, setDrafts] = useState(EMPTY_DRAFTS);
-  const decimals = unit === 'qty' ? asset.decimals : USD_DECIMALS;
+  const [filledAmount, setFilledAmount] = useState<string>();
+  const [unitLabel, decimals] =
+    unit === 'qty' ? [asset.symbol, asset.decimals] : ['USD', USD_DECIMALS];
   const { control, trigger, clearErrors, reset } = useForm({
-    defaultValues: { amount: '' },
-    resolver: zodResolver(z.object({ amount: createTypedAmountSchema(decimals) })),
+    defaultValues: { amount: initialText },
+    resolver: zodResolver(z.object({ amount: createTypedAmountSchema(decimals, unitLabel) })),
   });
   const { field, fieldState } = useController({ control, name: 'amount' });
 
+  function changeUnit(nextUnit: TradeUnit, amount?: string): void {
+    const nextDrafts = { ...drafts, [unit]: field.value };
+    setDrafts(nextDrafts);
+    setUnit(nextUnit);
+    reset({ amount: amount ?? nextDrafts[nextUnit] });
+  }
+
   return {
     unit,
-    text: field.value,
-    amount: parseTypedAmount(field.value, decimals).amount,
+    unitLabel,
+    text: field.value === filledAmount ? truncateQuantity(field.value) : field.value,
+    amount: parseTypedAmount(field.value, decimals, unitLabel).amount,
     error: fieldState.error?.message,
     changeText(text) {
+      setFilledAmount(undefined);
       field.onChange(text);
       if (INCOMPLETE_AMOUNT_PATTERN.test(text)) clearErrors();
       else void trigger();
     },
-    changeUnit(nextUnit, text) {
-      const nextDrafts = { ...drafts, [unit]: field.value };
-      setDrafts(nextDrafts);
-      setUnit(nextUnit);
-      reset({ amount: text ?? nextDrafts[nextUnit] });
+    changeUnit,
+    fillAmount(nextUnit, amount) {
+      setFilledAmount(amount);
+      changeUnit(nextUnit, amount);
     },
     validateAmount: () => void trigger(),
     resetForm() {

@@ -34,7 +34,7 @@ export function useWithdrawalForm(
   recipientSchema: z.ZodType<Address, string>,
   quoteTask: Withdrawal['quoteTask'],
 ): WithdrawalForm {
-  const amountSchema = createTypedAmountSchema(getWithdrawalDecimals(asset));
+  const amountSchema = createTypedAmountSchema(getWithdrawalDecimals(asset), asset.symbol);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ to: recipientSchema, qty: amountSchema })),
     defaultValues: { to: '', qty: '' },

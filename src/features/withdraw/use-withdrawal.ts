@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import type { Address } from 'viem';
 
-import { isTransientError } from '@/api/request-errors';
 import { useAsyncTask, type AsyncTask } from '@/hooks/use-async-task';
-import { useConfirmFlow, type ConfirmFlow } from '@/hooks/use-confirm-flow';
+import { useMoneyFlow, type MoneyFlow } from '@/hooks/use-money-flow';
 import { useAppParts } from '@/state/app-parts';
 import type { Activity } from '@common/api/activity-item';
 import type { Asset } from '@common/api/assets.api';
@@ -20,7 +19,7 @@ export type Withdrawal = {
   review: QuotedWithdrawal | undefined;
   /** Has the server check and quote a draft, then opens the review. */
   quoteTask: AsyncTask<WithdrawalDraft, void>;
-  confirmFlow: Pick<ConfirmFlow<'POST /withdrawals'>, 'isPending' | 'isUnconfirmed' | 'error'>;
+  confirmFlow: MoneyFlow<'POST /withdrawals', QuotedWithdrawal>;
   confirmReview(review: QuotedWithdrawal): Promise<void>;
   closeReview(): void;
 };
@@ -31,15 +30,22 @@ function isSameDraft(left: WithdrawalDraft, right: WithdrawalDraft): boolean {
 
 export function useWithdrawal(onSent: (activity: Activity) => void): Withdrawal {
   const { backend } = useAppParts();
-  const confirmFlow = useConfirmFlow('POST /withdrawals');
+  const confirmFlow = useMoneyFlow(
+    'POST /withdrawals',
+    ({ asset, to, quote }: QuotedWithdrawal) => ({
+      body: { symbol: asset.symbol, qty: quote.qty, feeQty: quote.feeQty, to },
+      action: buildWithdrawAction(asset, to, quote),
+    }),
+  );
   const [quoted, setQuoted] = useState<QuotedWithdrawal>();
   const [isReviewOpen, setIsReviewOpen] = useState(false);
 
   const quoteTask = useAsyncTask(async (draft: WithdrawalDraft) => {
-    // A new quote can have another fee, which would turn a retry into a second withdrawal.
-    const mayBeSent = confirmFlow.isUnconfirmed || isTransientError(confirmFlow.error);
-    const isRetry = mayBeSent && quoted !== undefined && isSameDraft(quoted, draft);
-    if (!isRetry) {
+    const unconfirmedDraft = confirmFlow.unconfirmed?.draft;
+    if (unconfirmedDraft && isSameDraft(unconfirmedDraft, draft)) {
+      // A new quote can have another fee, which would turn a retry into a second withdrawal.
+      setQuoted(unconfirmedDraft);
+    } else {
       const body = { symbol: draft.asset.symbol, qty: draft.qty, to: draft.to };
       const quote = await backend.sendRequest('POST /withdrawals/quote', { body });
       confirmFlow.clearError();
@@ -48,11 +54,8 @@ export function useWithdrawal(onSent: (activity: Activity) => void): Withdrawal 
     setIsReviewOpen(true);
   });
 
-  async function confirmReview({ asset, to, quote }: QuotedWithdrawal): Promise<void> {
-    const activity = await confirmFlow.submit({
-      body: { symbol: asset.symbol, qty: quote.qty, feeQty: quote.feeQty, to },
-      action: buildWithdrawAction(asset, to, quote),
-    });
+  async function confirmReview(review: QuotedWithdrawal): Promise<void> {
+    const activity = await confirmFlow.submit(review);
     if (activity) onSent(activity);
   }
 

@@ -1,8 +1,9 @@
-import { formatExactQuantity, formatQuantity, formatUsd } from '@/format/numbers';
+import { formatQuantity, formatUsd } from '@/format/numbers';
 import type { Asset } from '@common/api/assets.api';
 import type { Balances } from '@common/api/dashboard.api';
 import type { WithdrawalQuote } from '@common/api/withdrawals.api';
 import { parseDecimal, serializeDecimal } from '@common/decimal';
+import { truncateQuantity } from '@common/display-digits';
 import { CASH_SYMBOL, parsePrice, parseUsd, USD_DECIMALS } from '@common/money';
 import { calculateMaxWithdrawal } from '@common/withdrawal-rules';
 
@@ -31,7 +32,7 @@ export function formatAvailable(asset: Asset, balances: Balances): string {
     : `${formatQuantity(quantity, asset.symbol)} available`;
 }
 
-/** Returns the text that Max puts in the amount field, which leaves room for the network fee. */
+/** Returns Max for the amount field: the balance less the network fee, truncated. The quote is exact. */
 export function getMaxAmountText(
   asset: Asset,
   { availableQuantity, priceUsd }: Funds,
@@ -43,20 +44,10 @@ export function getMaxAmountText(
     available: parseDecimal(availableQuantity, asset.decimals),
     networkFee: parseUsd(networkFeeUsd),
   });
-  return serializeDecimal(maximum, asset.decimals, asset.symbol === CASH_SYMBOL ? USD_DECIMALS : 0);
+  const minFractionDigits = asset.symbol === CASH_SYMBOL ? USD_DECIMALS : 0;
+  return truncateQuantity(serializeDecimal(maximum, asset.decimals, minFractionDigits));
 }
 
-/** Formats what the user signs, so no digit is dropped. */
-export function formatQuote(
-  { qty, feeQty }: WithdrawalQuote,
-  { symbol, decimals }: Asset,
-): { amount: string; fee: string; total: string } {
-  const total = parseDecimal(qty, decimals) + parseDecimal(feeQty, decimals);
-  const formatAmount = (quantity: string): string =>
-    symbol === CASH_SYMBOL ? formatUsd(quantity) : formatExactQuantity(quantity, symbol);
-  return {
-    amount: formatAmount(qty),
-    fee: formatAmount(feeQty),
-    total: formatAmount(serializeDecimal(total, decimals)),
-  };
+export function getTotalQuantity({ qty, feeQty }: WithdrawalQuote, { decimals }: Asset): string {
+  return serializeDecimal(parseDecimal(qty, decimals) + parseDecimal(feeQty, decimals), decimals);
 }

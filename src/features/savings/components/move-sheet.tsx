@@ -7,14 +7,15 @@ import { hasErrorCode } from '@/api/request-errors';
 import { AmountField } from '@/components/amount-field';
 import { BottomSheet } from '@/components/bottom-sheet';
 import { ConfirmBar } from '@/components/confirm-bar';
+import { Notice } from '@/components/notice';
 import { showToast } from '@/components/toast';
 import { formatUsd, getSign } from '@/format/numbers';
 import { useAmountMask } from '@/hooks/use-amount-mask';
-import { useConfirmFlow } from '@/hooks/use-confirm-flow';
+import { useMoneyFlow } from '@/hooks/use-money-flow';
 import type { ActivityOfKind } from '@common/api/activity-item';
 import type { Savings } from '@common/api/savings.api';
 import { USD_DECIMALS } from '@common/money';
-import { createTypedAmountSchema } from '@common/typed-amount';
+import { createTypedAmountSchema, parseTypedAmount } from '@common/typed-amount';
 
 export type MoveDirection = ActivityOfKind<'savingsMove'>['direction'];
 
@@ -30,18 +31,24 @@ const moveFormSchema = z.object({ amountUsd: createTypedAmountSchema(USD_DECIMAL
 export function MoveSheet({ direction, savings, onClose }: MoveSheetProps): ReactNode {
   const { title, source, destination } = MOVE_LABELS[direction];
   const { maskText } = useAmountMask();
-  const flow = useConfirmFlow(`POST /savings/${direction}`);
+  const flow = useMoneyFlow(`POST /savings/${direction}`, (amountUsd: string) => ({
+    body: { amountUsd },
+  }));
+  const { unconfirmed } = flow;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(moveFormSchema),
-    defaultValues: { amountUsd: '' },
+    defaultValues: { amountUsd: unconfirmed?.draft ?? '' },
   });
   const { field, fieldState } = useController({ control, name: 'amountUsd' });
+  const { amount } = parseTypedAmount(field.value, USD_DECIMALS);
+  const isRetry = unconfirmed !== undefined && unconfirmed.draft === amount;
+  const error = isRetry ? unconfirmed.error : flow.error;
   const availableUsd = direction === 'in' ? savings.spendableUsd : savings.balanceUsd;
   // Only the server checks the balance: after a lost response, ours may already include this move.
-  const balanceError = hasErrorCode(flow.error, 'insufficient') ? flow.error : undefined;
+  const balanceError = hasErrorCode(error, 'insufficient') ? error : undefined;
 
-  const submitMove = handleSubmit(async (body) => {
-    const move = await flow.submit({ body });
+  const submitMove = handleSubmit(async ({ amountUsd }) => {
+    const move = await flow.submit(amountUsd);
     if (!move) return;
     onClose();
     showToast(`${maskText(formatUsd(move.amountUsd))} moved to ${destination}`);
@@ -52,20 +59,19 @@ export function MoveSheet({ direction, savings, onClose }: MoveSheetProps): Reac
     field.onChange(text);
   }
 
-  // A retry is applied once only if its amount is the same.
-  const isReadOnly = flow.isPending || flow.isUnconfirmed;
-  const hasMax = !isReadOnly && getSign(availableUsd) > 0;
+  const hasMax = !flow.isPending && getSign(availableUsd) > 0;
   return (
     <BottomSheet
       title={title}
       onClose={onClose}
       isLocked={flow.isPending}
+      hasUnsavedInput={field.value !== '' && !isRetry}
       footer={
         <ConfirmBar
-          label={`Move to ${destination}`}
+          label={isRetry ? 'Try again' : `Move to ${destination}`}
           onPress={submitMove}
           isPending={flow.isPending}
-          error={balanceError ? undefined : flow.error}
+          error={balanceError ? undefined : error}
         />
       }
     >
@@ -73,7 +79,7 @@ export function MoveSheet({ direction, savings, onClose }: MoveSheetProps): Reac
         label="Amount"
         unit="USD"
         autoFocus
-        readOnly={isReadOnly}
+        readOnly={flow.isPending}
         value={field.value}
         onChangeText={changeAmount}
         onSubmitEditing={() => submitMove()}
@@ -81,6 +87,12 @@ export function MoveSheet({ direction, savings, onClose }: MoveSheetProps): Reac
         hint={`${maskText(formatUsd(availableUsd))} in ${source}`}
         error={fieldState.error?.message ?? balanceError?.message}
       />
+      {unconfirmed && !isRetry && (
+        <Notice
+          kind="warning"
+          message={`Your move of ${formatUsd(unconfirmed.draft)} may have gone through. Check your balance before you move a different amount.`}
+        />
+      )}
     </BottomSheet>
   );
 }

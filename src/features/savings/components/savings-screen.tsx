@@ -73,7 +73,7 @@ function SavingsOverview({ savings }: { savings: Savings }): ReactNode {
         <HeadlineAmount amount={savings.balanceUsd} testID="savings-balance" />
         <AppText tone="quiet" align="center">
           {isEmpty
-            ? `Move in any amount to earn ${formatPercent(savings.aprPct)} a year`
+            ? `Earn ${formatPercent(savings.aprPct)} a year on any amount.`
             : 'No lock-up. Withdraw at any time.'}
         </AppText>
       </View>

@@ -10,14 +10,15 @@ import { getServerTime } from '@/state/server-time';
 const MAX_ROW_COUNT = 3;
 const RECENT_MINUTES = 5;
 
-/** Follows the top-ups that are pending or have just arrived. */
+/** Lists the pending top-ups, and the newest if it just arrived. More rows would hide the address. */
 export function RecentTopUps(): ReactNode {
   const [cutoff] = useState(() => subMinutes(getServerTime(), RECENT_MINUTES).toISOString());
   const { data } = useApiQuery('GET /activity', {
     query: { filter: 'deposits', limit: MAX_ROW_COUNT },
   });
   const deposits = data?.items.filter(
-    (deposit) => getActivityStatus(deposit).state === 'pending' || deposit.at >= cutoff,
+    (deposit, index) =>
+      getActivityStatus(deposit).state === 'pending' || (index === 0 && deposit.at >= cutoff),
   );
   if (!deposits?.length) return null;
   return (

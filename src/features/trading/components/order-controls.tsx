@@ -22,7 +22,14 @@ export function OrderControls({
   onConfirm,
 }: OrderControlsProps): ReactNode {
   if (flow.isUnconfirmed) {
-    return <ConfirmBar label="Try again" error={flow.orderError} onPress={onConfirm} />;
+    return (
+      <ConfirmBar
+        label="Try again"
+        error={flow.orderError}
+        isPending={flow.isPending}
+        onPress={onConfirm}
+      />
+    );
   }
 
   if (flow.isRefusedAsExpired) {
@@ -59,6 +66,7 @@ export function OrderControls({
       )}
       <ConfirmBar
         label={flow.quote?.restingTerms ? 'Confirm for the open' : 'Confirm'}
+        icon="passkey"
         error={flow.orderError}
         isPending={flow.isPending}
         isDisabled={flow.isQuoting || isAmountRefused}

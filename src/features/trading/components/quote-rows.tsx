@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Divider } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
+import { ExactQuantityText } from '@/components/exact-quantity-text';
 import { SPACING } from '@/constants/theme';
-import { formatPercent, formatPrice, formatUsd } from '@/format/numbers';
+import { formatExactPrice, formatPercent, formatPrice, formatUsd } from '@/format/numbers';
 import { useLivePrice } from '@/state/price-store';
 import type { OrderSide } from '@common/api/activity-item';
 import type { Quote } from '@common/api/trading.api';
 
-import { formatQuotedQuantity, formatQuotedTotal } from '../quote-terms';
+import { formatEstimatedQuantity, formatQuotedTotal } from '../quote-terms';
 
 type QuoteRowsProps = { side: OrderSide; quote: Quote | undefined };
 
@@ -32,16 +33,27 @@ function IndicativePrice({ symbol }: { symbol: string }): ReactNode {
   );
 }
 
+function QuotedQuantity({ quote }: { quote: Quote }): ReactNode {
+  const estimate = formatEstimatedQuantity(quote);
+  if (estimate === undefined)
+    return <ExactQuantityText quantity={quote.qty} symbol={quote.symbol} />;
+  return (
+    <AppText variant="strong" isTabular>
+      {estimate}
+    </AppText>
+  );
+}
+
 export function PriceRows({ symbol, side, quote }: QuoteRowsProps & { symbol: string }): ReactNode {
   return (
     <View style={styles.priceRows}>
       <DetailRow
         label={`${symbol} price`}
-        value={quote ? formatPrice(quote.priceUsd) : <IndicativePrice symbol={symbol} />}
+        value={quote ? formatExactPrice(quote.priceUsd) : <IndicativePrice symbol={symbol} />}
       />
       <DetailRow
         label={side === 'buy' ? 'You get' : 'You sell'}
-        value={quote ? formatQuotedQuantity(quote) : <EmptyValue />}
+        value={quote ? <QuotedQuantity quote={quote} /> : <EmptyValue />}
       />
     </View>
   );

@@ -8,14 +8,13 @@ import type { Position } from '@common/api/trading.api';
 
 import { SIDE_LABELS } from '../quote-terms';
 import { useOrderFlow } from '../use-order-flow';
-import { useTradeForm } from '../use-trade-form';
 import { TradeSheet } from './trade-sheet';
 
 export type TradeContext = { asset: Asset; assets: Asset[]; position: Position | undefined };
 
 type TradeButtonProps = TradeContext & { side: OrderSide; disabledReason: string | undefined };
 
-/** Holds its sheet's state, so that closing the sheet loses neither the amount nor an unconfirmed order. */
+/** Holds its sheet's state, so that closing the sheet does not lose the amount. */
 export function TradeButton({
   asset,
   assets,
@@ -24,11 +23,8 @@ export function TradeButton({
   disabledReason,
 }: TradeButtonProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const form = useTradeForm(asset);
-  const request = form.amount
-    ? { symbol: asset.symbol, side, [form.unit]: form.amount }
-    : undefined;
-  const flow = useOrderFlow(assets, request, isOpen && disabledReason === undefined);
+  const isEnabled = isOpen && disabledReason === undefined;
+  const flow = useOrderFlow({ asset, assets, side, isEnabled });
 
   return (
     <View style={styles.container}>
@@ -43,7 +39,6 @@ export function TradeButton({
           asset={asset}
           side={side}
           position={position}
-          form={form}
           flow={flow}
           disabledReason={disabledReason}
           onClose={() => setIsOpen(false)}

@@ -16,7 +16,7 @@ import { MINIMUM_ORDER } from '@common/trade-action';
 
 import { canAffordMinimumOrder, describeAmountRefusal, SIDE_LABELS } from '../quote-terms';
 import type { OrderFlow } from '../use-order-flow';
-import type { TradeForm, TradeUnit } from '../use-trade-form';
+import type { TradeUnit } from '../use-trade-form';
 import { OrderControls } from './order-controls';
 import { CostRows, PriceRows } from './quote-rows';
 import { RestingTermsNotice } from './resting-terms-notice';
@@ -25,7 +25,6 @@ type TradeSheetProps = {
   asset: Asset;
   side: OrderSide;
   position: Position;
-  form: TradeForm;
   flow: OrderFlow;
   disabledReason: string | undefined;
   onClose(): void;
@@ -35,13 +34,12 @@ export function TradeSheet({
   asset: { symbol, name, kind },
   side,
   position,
-  form,
   flow,
   disabledReason,
   onClose,
 }: TradeSheetProps): ReactNode {
   const { maskText } = useAmountMask();
-  const { quote } = flow;
+  const { form, quote } = flow;
   const isBuy = side === 'buy';
   const amountRefusal = describeAmountRefusal(flow.quoteError, side, position);
   const hint = isBuy
@@ -53,8 +51,8 @@ export function TradeSheet({
   }
 
   function fillMaxAmount(): void {
-    if (isBuy) form.changeUnit('amountUsd', position.maxBuyUsd);
-    else form.changeUnit('qty', position.availableQuantity);
+    if (isBuy) form.fillAmount('amountUsd', position.maxBuyUsd);
+    else form.fillAmount('qty', position.availableQuantity);
   }
 
   function openTopUp(): void {
@@ -94,7 +92,7 @@ export function TradeSheet({
       {/* First, so that its error stays above the keyboard on a small phone. */}
       <AmountField
         label="Amount"
-        unit={form.unit === 'qty' ? symbol : 'USD'}
+        unit={form.unitLabel}
         value={form.text}
         hint={hint}
         error={form.error ?? amountRefusal}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { describeError, hasErrorCode } from '@/api/request-errors';
 import { ConfirmBar } from '@/components/confirm-bar';
 import { Notice } from '@/components/notice';
+import { formatQuantity } from '@/format/numbers';
 
 import type { Withdrawal } from '../use-withdrawal';
 
@@ -16,6 +17,7 @@ type ReviewBarProps = {
 
 export function ReviewBar({ withdrawal, error, onPress }: ReviewBarProps): ReactNode {
   const needsVerification = hasErrorCode(error, 'unverified');
+  const unconfirmedQuote = withdrawal.confirmFlow.unconfirmed?.draft.quote;
   return (
     <>
       {needsVerification && (
@@ -26,10 +28,10 @@ export function ReviewBar({ withdrawal, error, onPress }: ReviewBarProps): React
           action={{ label: 'Verify identity', onPress: () => router.push('/verify') }}
         />
       )}
-      {withdrawal.confirmFlow.isUnconfirmed && !withdrawal.review && (
+      {unconfirmedQuote && !withdrawal.review && (
         <Notice
           kind="warning"
-          message="Your last withdrawal may have gone through. Check before you send a different one."
+          message={`Your withdrawal of ${formatQuantity(unconfirmedQuote.qty, unconfirmedQuote.symbol)} may have gone through. Check before you send a different one.`}
           action={{
             label: 'See withdrawals',
             onPress: () => router.push('/activity?filter=withdrawals'),

@@ -8,27 +8,26 @@ import { BottomSheet } from '@/components/bottom-sheet';
 import { Divider } from '@/components/card';
 import { ConfirmBar } from '@/components/confirm-bar';
 import { DetailRow } from '@/components/detail-row';
+import { ExactQuantityText } from '@/components/exact-quantity-text';
 import { RADII, SPACING } from '@/constants/theme';
 import { formatUsd, type UsdAmount } from '@/format/numbers';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { CASH_SYMBOL, parseUsd } from '@common/money';
 
 import type { QuotedWithdrawal, Withdrawal } from '../use-withdrawal';
-import { formatQuote } from '../withdrawal-amounts';
+import { getTotalQuantity } from '../withdrawal-amounts';
 
 type ReviewSheetProps = { review: QuotedWithdrawal; withdrawal: Withdrawal; networkName: string };
 
 function QuoteRows({ review: { asset, quote } }: { review: QuotedWithdrawal }): ReactNode {
   const styles = useStyles();
-  const { amount, fee, total } = formatQuote(quote, asset);
+  const totalUsd = parseUsd(quote.amountUsd) + parseUsd(quote.feeUsd);
 
-  function renderValue(text: string, usd: UsdAmount): ReactNode {
-    if (asset.symbol === CASH_SYMBOL) return text;
+  function renderValue(quantity: string, usd: UsdAmount): ReactNode {
+    if (asset.symbol === CASH_SYMBOL) return formatUsd(quantity);
     return (
       <View style={styles.value}>
-        <AppText variant="strong" align="right" isTabular>
-          {text}
-        </AppText>
+        <ExactQuantityText quantity={quantity} symbol={asset.symbol} />
         <AppText variant="caption" tone="quiet" align="right" isTabular>
           {formatUsd(usd)}
         </AppText>
@@ -38,13 +37,10 @@ function QuoteRows({ review: { asset, quote } }: { review: QuotedWithdrawal }): 
 
   return (
     <View>
-      <DetailRow label="They receive" value={renderValue(amount, quote.amountUsd)} />
-      <DetailRow label="Network fee" value={renderValue(fee, quote.feeUsd)} />
+      <DetailRow label="They receive" value={renderValue(quote.qty, quote.amountUsd)} />
+      <DetailRow label="Network fee" value={renderValue(quote.feeQty, quote.feeUsd)} />
       <Divider />
-      <DetailRow
-        label="Total"
-        value={renderValue(total, parseUsd(quote.amountUsd) + parseUsd(quote.feeUsd))}
-      />
+      <DetailRow label="Total" value={renderValue(getTotalQuantity(quote, asset), totalUsd)} />
     </View>
   );
 }
@@ -53,6 +49,8 @@ export function ReviewSheet({ review, withdrawal, networkName }: ReviewSheetProp
   const styles = useStyles();
   const { quoteTask, confirmFlow, confirmReview, closeReview } = withdrawal;
   const { asset, to } = review;
+  const { unconfirmed } = confirmFlow;
+  const isRetry = unconfirmed?.draft === review;
   const footer = hasErrorCode(confirmFlow.error, 'quote_expired') ? (
     <ConfirmBar
       label="Refresh fee"
@@ -63,11 +61,11 @@ export function ReviewSheet({ review, withdrawal, networkName }: ReviewSheetProp
     />
   ) : (
     <ConfirmBar
-      label="Confirm withdrawal"
-      icon="passkey"
+      label={isRetry ? 'Try again' : 'Confirm withdrawal'}
+      icon={isRetry ? undefined : 'passkey'}
       onPress={() => confirmReview(review)}
       isPending={confirmFlow.isPending}
-      error={confirmFlow.error}
+      error={isRetry ? unconfirmed.error : confirmFlow.error}
     />
   );
   return (

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { splitExactQuantity } from '@/format/numbers';
+
+import { AppText } from './app-text';
+
+type ExactQuantityTextProps = { quantity: string; symbol: string };
+
+/** Every digit of a quantity that the user signs. The digits that lists leave out are smaller. */
+export function ExactQuantityText({ quantity, symbol }: ExactQuantityTextProps): ReactNode {
+  const { leadingDigits, trailingDigits } = splitExactQuantity(quantity);
+  return (
+    <AppText variant="strong" align="right" isTabular selectable style={styles.text}>
+      {leadingDigits}
+      <AppText variant="micro" tone="quiet">
+        {trailingDigits}
+      </AppText>
+      {` ${symbol}`}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flexGrow: 1, maxWidth: '100%' } });
