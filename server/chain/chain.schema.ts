@@ -89,6 +89,13 @@ export const chainRelays = pgTable(
   (table) => [index().on(table.userId), index().on(table.sequence)],
 );
 
+/** Successful relays that the chain has and `chainRelays` never had, as after a restore that lost commits. */
+export const unknownRelays = pgTable(
+  'unknown_relays',
+  { userId: userIdColumn(), txHash: text().$type<Hash>().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.txHash] })],
+);
+
 /** The user's settlement can make no progress. It is retried at `retryAt`, or when `unsettledCash` changes. */
 export const settlementDeferrals = pgTable('settlement_deferrals', {
   userId: userIdColumn().primaryKey(),
@@ -125,4 +132,5 @@ export type Cursor = typeof chainCursors.$inferSelect;
 export type StoredEvent = typeof chainEvents.$inferSelect;
 export type StoredAction = typeof chainActions.$inferSelect;
 export type Relay = typeof chainRelays.$inferSelect;
+export type UnknownRelay = typeof unknownRelays.$inferSelect;
 export type Finding = typeof findings.$inferSelect;

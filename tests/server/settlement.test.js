@@ -142,6 +142,35 @@ describe('settlement', () => {
   });
 });
 
+describe('after a restore that lost commits', () => {
+  /** Returns a user whose purchase is collected on chain, in a block that is not indexed yet. */
+  async function createCollectedUser() {
+    const { user, terminal } = await createCardholder(stack, { usd: '500' });
+    await terminal.clear({ ref: 'offline', usd: '100' });
+    await runServerStep(stack);
+    await chain.mineBlocks(1);
+    return user;
+  }
+
+  test('a settlement whose relay was lost is not collected again', async () => {
+    const user = await createCollectedUser();
+    await stack.context.database.execute(
+      sql`delete from chain_relays where user_id = ${user.profile.id}`,
+    );
+    await stack.advanceTime(addMinutes(stack.clock.now(), 5));
+    assert.equal(await readAccountBalance(user), '401');
+  });
+
+  test('a mined relay whose signed transaction was lost is booked', async () => {
+    const user = await createCollectedUser();
+    await stack.context.database.execute(
+      sql`update chain_relays set signed_transaction = null where user_id = ${user.profile.id}`,
+    );
+    await stack.waitUntilIdle();
+    await assertReconciled(stack, user);
+  });
+});
+
 describe('the reconciler', () => {
   function corruptLedger(user, quantity) {
     return stack.context.database.execute(

@@ -2,28 +2,24 @@ import { getMaximum } from '@common/decimal';
 import { NATIVE_TOKEN_ADDRESS } from '@common/signed-actions';
 import { readBalances } from '@server/chain/accounts/account-balances';
 import { listAccounts } from '@server/chain/accounts/accounts.repository';
+import { verifyChainId } from '@server/chain/catalogue-check';
 import { findBlockHash, type ChainContext } from '@server/chain/chain-client';
 import type { Cursor } from '@server/chain/chain.schema';
+import { insertUnknownRelay } from '@server/chain/relayer/relays.repository';
 import { runTransaction } from '@server/database/client';
 
-import type { IndexedEvent } from './event-types';
 import { findCursor, markEventsRemovedAfter, replaceCursor, saveEvent } from './events.repository';
 import type { BlockRange } from './fetch-logs';
-import { findLogEvents } from './log-events';
+import { scanLogs, type ScanResult } from './log-events';
 import { findNativeDeposits } from './native-deposits';
 
 async function createFirstCursor({ client, catalogue }: ChainContext): Promise<Cursor> {
-  const chainId = await client.getChainId();
-  if (chainId !== catalogue.network.chainId) {
-    throw new Error(
-      `CHAIN_RPC_URL serves chain ${chainId}, and the catalogue names ${catalogue.network.chainId}`,
-    );
-  }
+  await verifyChainId(client, catalogue.network);
   const { number, hash } = await client.getBlock({
     blockNumber: BigInt(catalogue.contracts.deploymentBlock),
   });
   return {
-    chainId,
+    chainId: catalogue.network.chainId,
     headNumber: number,
     headHash: hash,
     confirmedNumber: number,
@@ -41,16 +37,16 @@ async function findCommonBlock(context: ChainContext, cursor: Cursor): Promise<b
   );
 }
 
-async function scanBlocks(context: ChainContext, range: BlockRange): Promise<IndexedEvent[]> {
+async function scanBlocks(context: ChainContext, range: BlockRange): Promise<ScanResult> {
   const accounts = await listAccounts(context.database);
-  if (accounts.length === 0) return [];
+  if (accounts.length === 0) return { events: [], unknownRelays: [] };
   // The balances cannot wait for the logs: a node discards the state of `toBlock` during a long catch-up.
-  const [closingBalances, logEvents] = await Promise.all([
+  const [closingBalances, { events: logEvents, unknownRelays }] = await Promise.all([
     readBalances(context, NATIVE_TOKEN_ADDRESS, accounts, range.toBlock),
-    findLogEvents(context, accounts, range),
+    scanLogs(context, accounts, range),
   ]);
   const scan = { accounts, range, logEvents, closingBalances };
-  return [...logEvents, ...(await findNativeDeposits(context, scan))];
+  return { events: [...logEvents, ...(await findNativeDeposits(context, scan))], unknownRelays };
 }
 
 /**
@@ -58,7 +54,7 @@ async function scanBlocks(context: ChainContext, range: BlockRange): Promise<Ind
  * transaction. Returns undefined if the node lags behind the cursor or the chain changed during the scan.
  */
 export async function indexNewBlocks(context: ChainContext): Promise<Cursor | undefined> {
-  const { database, client, catalogue } = context;
+  const { database, client, catalogue, logger } = context;
   const cursor = (await findCursor(database)) ?? (await createFirstCursor(context));
   const { number: headNumber, hash: headHash, parentHash } = await client.getBlock();
   if (headHash === cursor.headHash) return cursor;
@@ -68,7 +64,7 @@ export async function indexNewBlocks(context: ChainContext): Promise<Cursor | un
     parentHash === cursor.headHash ? cursor.headNumber : await findCommonBlock(context, cursor);
   const confirmationDelay = BigInt(catalogue.network.requiredConfirmations - 1);
   const confirmedNumber = getMaximum(cursor.confirmedNumber, headNumber - confirmationDelay);
-  const [events, confirmedHash] = await Promise.all([
+  const [{ events, unknownRelays }, confirmedHash] = await Promise.all([
     scanBlocks(context, { fromBlock: commonNumber + 1n, toBlock: headNumber }),
     findBlockHash(context, confirmedNumber),
   ]);
@@ -82,6 +78,10 @@ export async function indexNewBlocks(context: ChainContext): Promise<Cursor | un
       // A deposit is shown while it confirms. Everything else waits.
       const delay = indexed.event.kind === 'deposit' ? 0n : confirmationDelay;
       await saveEvent(db, { ...indexed, dueBlockNumber: indexed.blockNumber + delay });
+    }
+    for (const relay of unknownRelays) await insertUnknownRelay(db, relay);
+    if (unknownRelays.length > 0) {
+      logger.error({ relayCount: unknownRelays.length }, 'The chain has unknown relays');
     }
     return nextCursor;
   });

@@ -5,8 +5,9 @@ import { NATIVE_TOKEN_ADDRESS, type ChainAction } from '@common/signed-actions';
 import type { ChainAccount } from '@server/chain/accounts/accounts.repository';
 import { getCallFlows, getFlowQuantity } from '@server/chain/accounts/call-flows';
 import type { ChainContext } from '@server/chain/chain-client';
+import type { Relay, UnknownRelay } from '@server/chain/chain.schema';
 import { encodeRelayId } from '@server/chain/relayer/relay-calls';
-import { listSignedRelays } from '@server/chain/relayer/relays.repository';
+import { listOpenRelays } from '@server/chain/relayer/relays.repository';
 
 import { createDepositEvent, findAssetByToken } from './deposit-events';
 import type { IndexedEvent } from './event-types';
@@ -16,14 +17,16 @@ type AccountLog = ChainLogs['accountLogs'][number];
 type ActionLog = Exclude<AccountLog, { eventName: 'NoticeGiven' }>;
 type UserIdsByAddress = Map<Address, string>;
 
-async function readRelayOutcomes(
-  { database, catalogue, logger }: ChainContext,
+export type ScanResult = { events: IndexedEvent[]; unknownRelays: UnknownRelay[] };
+
+function readRelayOutcomes(
+  { catalogue, logger }: ChainContext,
   { relayLogs }: ChainLogs,
-): Promise<IndexedEvent[]> {
-  if (relayLogs.length === 0) return [];
+  relays: Relay[],
+): IndexedEvent[] {
   const logsById = new Map(relayLogs.map((log) => [log.args.id, log]));
 
-  return (await listSignedRelays(database)).flatMap(({ id, userId, call }) => {
+  return relays.flatMap(({ id, userId, call }) => {
     const log = logsById.get(encodeRelayId(id));
     if (!log) return [];
     const { blockNumber, logIndex, transactionHash: txHash, args } = log;
@@ -40,6 +43,18 @@ async function readRelayOutcomes(
       getFlowQuantity(outflow, NATIVE_TOKEN_ADDRESS);
     const event = { kind: 'relayOutcome', succeeded, txHash } as const;
     return [{ userId, id, blockNumber, logIndex, nativeChange, event }];
+  });
+}
+
+function readUnknownRelays(
+  { relayLogs }: ChainLogs,
+  relays: Relay[],
+  userIds: UserIdsByAddress,
+): UnknownRelay[] {
+  const knownIds = new Set(relays.map((relay) => encodeRelayId(relay.id)));
+  return relayLogs.flatMap(({ args, transactionHash: txHash }) => {
+    const userId = userIds.get(args.account);
+    return userId && args.succeeded && !knownIds.has(args.id) ? [{ userId, txHash }] : [];
   });
 }
 
@@ -141,18 +156,20 @@ function readDirectCall(
   return [{ ...row, nativeChange, event: { kind: 'directAction', nonce, action, txHash } }];
 }
 
-/** Returns every event in `range` that leaves a log. */
-export async function findLogEvents(
+/** Finds everything in `range` that leaves a log. */
+export async function scanLogs(
   context: ChainContext,
   accounts: ChainAccount[],
   range: BlockRange,
-): Promise<IndexedEvent[]> {
+): Promise<ScanResult> {
   const logs = await fetchLogs(context, accounts, range);
   const userIds = new Map(accounts.map(({ address, userId }) => [address, userId]));
-  return [
-    ...(await readRelayOutcomes(context, logs)),
+  const relays = logs.relayLogs.length > 0 ? await listOpenRelays(context.database) : [];
+  const events = [
+    ...readRelayOutcomes(context, logs, relays),
     ...readTokenDeposits(context, logs, userIds),
     ...logs.accountLogs.flatMap((log) => readNativeDeposit(context, log, userIds)),
     ...logs.accountLogs.flatMap((log) => readDirectCall(context, log, userIds)),
   ];
+  return { events, unknownRelays: readUnknownRelays(logs, relays, userIds) };
 }

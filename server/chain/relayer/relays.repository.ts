@@ -1,7 +1,13 @@
 import { and, eq, getTableColumns, isNotNull, isNull, notExists } from 'drizzle-orm';
 
 import type { PublicKey } from '@common/signed-actions';
-import { chainEvents, chainRelays, type Relay } from '@server/chain/chain.schema';
+import {
+  chainEvents,
+  chainRelays,
+  unknownRelays,
+  type Relay,
+  type UnknownRelay,
+} from '@server/chain/chain.schema';
 import type { Executor } from '@server/database/client';
 import { users } from '@server/database/users.schema';
 
@@ -14,8 +20,8 @@ export async function insertRelay(
   await db.insert(chainRelays).values(relay);
 }
 
-export function listSignedRelays(db: Executor): Promise<Relay[]> {
-  return db.select().from(chainRelays).where(isNotNull(chainRelays.signedTransaction));
+export function listOpenRelays(db: Executor): Promise<Relay[]> {
+  return db.select().from(chainRelays);
 }
 
 /** Returns the oldest relays that have no outcome in the blocks indexed so far. */
@@ -51,6 +57,14 @@ export async function deleteRelay(db: Executor, id: string): Promise<Relay> {
   const [relay] = await db.delete(chainRelays).where(eq(chainRelays.id, id)).returning();
   if (!relay) throw new Error(`No open relay has id ${id}`);
   return relay;
+}
+
+export async function insertUnknownRelay(db: Executor, relay: UnknownRelay): Promise<void> {
+  await db.insert(unknownRelays).values(relay).onConflictDoNothing();
+}
+
+export async function hasUnknownRelays(db: Executor, userId: string): Promise<boolean> {
+  return (await db.$count(unknownRelays, eq(unknownRelays.userId, userId))) > 0;
 }
 
 export async function hasOpenRelays(db: Executor): Promise<boolean> {

@@ -14,6 +14,7 @@ import type { JournalEntry } from '@server/ledger/journal-entry';
 import { getBalance } from '@server/ledger/user-transaction';
 
 import { simulateRelay } from './relay-calls';
+import { hasUnknownRelays } from './relays.repository';
 
 /** One user's state, read at one instant. */
 export type Position = { user: User; balances: Map<string, Balance>; actions: StoredAction[] };
@@ -117,6 +118,8 @@ export async function planSettlement(
   const { user, balances } = position;
   const isSettled = [...balances.values()].every((balance) => balance.unsettled === 0n);
   if (isSettled && !mustCollectHolds(position, getBalance(position, CASH_SYMBOL).held)) return [];
+  // An unknown relay may already have collected or paid what the ledger shows as unsettled.
+  if (await hasUnknownRelays(context.database, user.id)) return [];
 
   const caps = await readCaps(context, user.address);
   const sales = await planAutoSales(context, position, caps);
