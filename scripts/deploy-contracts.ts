@@ -1,9 +1,10 @@
-import { readFileSync } from 'node:fs';
+import { createPublicClient, http } from 'viem';
 import { z } from 'zod';
 
-import { assetSchema } from '@common/api/assets.api';
 import { bytes32Schema } from '@common/api/fields';
+import { readDraftCatalogue } from '@server/catalogue';
 import { computeDeskAddress } from '@server/chain/accounts/account-address';
+import { verifyDraftCatalogue } from '@server/chain/catalogue-check';
 import { getLoggableMessage } from '@server/logger';
 
 import { deployFactory } from './deploy-factory';
@@ -14,18 +15,18 @@ const environmentSchema = z.object({
   CATALOGUE_PATH: z.string(),
 });
 
-// The catalogue has no `contracts` block until this script prints one.
-const draftCatalogueSchema = z.object({ assets: z.array(assetSchema) });
-
 try {
   const environment = environmentSchema.parse(process.env);
-  const { assets } = draftCatalogueSchema.parse(
-    JSON.parse(readFileSync(environment.CATALOGUE_PATH, 'utf8')),
-  );
+  const catalogue = await readDraftCatalogue(environment.CATALOGUE_PATH);
+  const client = createPublicClient({
+    transport: http(environment.CHAIN_RPC_URL),
+    ccipRead: false,
+  });
+  await verifyDraftCatalogue(client, catalogue);
   const contracts = await deployFactory({
     rpcUrl: environment.CHAIN_RPC_URL,
     operatorPrivateKey: environment.OPERATOR_PRIVATE_KEY,
-    assets,
+    assets: catalogue.assets,
   });
   console.log(JSON.stringify({ contracts }, null, 2));
   console.error(`Send the desk's inventory to ${computeDeskAddress({ contracts })}.`);

@@ -12,15 +12,11 @@ function hasUniqueValues(values: string[]): boolean {
   return new Set(values).size === values.length;
 }
 
-const catalogueSchema = z.object({
+const draftCatalogueSchema = z.object({
   network: networkSchema,
-  contracts: z.object({
-    factoryAddress: addressSchema,
-    implementationAddress: addressSchema,
-    deploymentBlock: z.int().nonnegative(),
-  }),
   assets: z
-    .array(assetSchema)
+    // A misspelt `priceFeedAddress` would otherwise leave the asset out of the immutable oracle.
+    .array(z.strictObject(assetSchema.shape))
     .max(500)
     .refine(
       (assets) =>
@@ -40,16 +36,35 @@ const catalogueSchema = z.object({
     ),
 });
 
+const catalogueSchema = draftCatalogueSchema.extend({
+  contracts: z.object({
+    factoryAddress: addressSchema,
+    implementationAddress: addressSchema,
+    deploymentBlock: z.int().nonnegative(),
+  }),
+});
+
+/** The catalogue before its contracts are deployed. */
+export type DraftCatalogue = z.infer<typeof draftCatalogueSchema>;
+
 /** The operator's data: the network, the deployed contracts and the listed assets. */
 export type Catalogue = z.infer<typeof catalogueSchema>;
 
-export async function readCatalogue(path: string): Promise<Catalogue> {
+async function readCatalogueFile<Data>(path: string, schema: z.ZodType<Data>): Promise<Data> {
   try {
-    return catalogueSchema.parse(JSON.parse(new TextDecoder().decode(await readFile(path))));
+    return schema.parse(JSON.parse(new TextDecoder().decode(await readFile(path))));
   } catch (error) {
     const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
     throw new SettingsError(`Cannot read the catalogue at CATALOGUE_PATH=${path}:\n${reason}`);
   }
+}
+
+export function readCatalogue(path: string): Promise<Catalogue> {
+  return readCatalogueFile(path, catalogueSchema);
+}
+
+export function readDraftCatalogue(path: string): Promise<DraftCatalogue> {
+  return readCatalogueFile(path, draftCatalogueSchema);
 }
 
 export function getAsset(catalogue: Catalogue, symbol: string): Asset {

@@ -1,16 +1,20 @@
 import { z } from 'zod';
 
 import { bytes32Schema } from '@common/api/fields';
+import { isCountryCode } from '@common/countries';
+
+// The job runner and the chain lock each hold one connection while other queries run.
+const MIN_POOL_SIZE = 4;
 
 const percentSchema = z
   .string()
   .regex(/^\d{1,2}(\.\d{1,4})?$/, 'must be a percentage such as 0.30');
 
-function createListSchema(itemPattern: RegExp, message: string): z.ZodType<string[], string> {
+function createListSchema(itemSchema: z.ZodType, message: string): z.ZodType<string[], string> {
   return z
     .string()
     .transform((text) => text.split(',').map((item) => item.trim()))
-    .refine((items) => items.every((item) => itemPattern.test(item)), message);
+    .refine((items) => items.every((item) => itemSchema.safeParse(item).success), message);
 }
 
 function createCountSchema(defaultValue: number): z.ZodType<number> {
@@ -30,13 +34,15 @@ const settingsSchema = z.object({
     .regex(/^whsec_[A-Za-z0-9+/]{32,}={0,2}$/, 'must be whsec_ and at least 24 bytes in base64'),
   cardBin: z.string().regex(/^\d{6,8}$/, 'must be 6 to 8 digits'),
   staffCredentials: createListSchema(
-    /^[\w.-]+:[\w-]{32,}$/,
-    'must be name:token pairs, each token at least 32 characters',
+    z.string().regex(/^[\w.-]+:[\w-]{32,}$/),
+    'must be name:token pairs, each token at least 32 letters, digits, dashes or underscores',
   ),
   servedCountries: z
     .string()
     .toUpperCase()
-    .pipe(createListSchema(/^[A-Z]{2}$/, 'must be ISO 3166 codes such as US,GB')),
+    .pipe(
+      createListSchema(z.string().refine(isCountryCode), 'must be ISO 3166 codes such as US,GB'),
+    ),
 
   tradeFeePct: percentSchema.default('0.30'),
   savingsAprPct: percentSchema.default('4.00'),
@@ -52,15 +58,18 @@ const settingsSchema = z.object({
     .optional(),
   androidPackage: z.string().default('app.onefold.wallet'),
   androidCertFingerprints: createListSchema(
-    /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/i,
+    z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/i),
     'must be SHA-256 fingerprints such as AB:CD:...',
   ).default([]),
 
   host: z.string().default('127.0.0.1'),
   port: z.coerce.number().int().min(0).max(65_535).default(3000),
-  trustedProxies: z.string().optional(),
+  trustedProxies: createListSchema(
+    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]),
+    'must be IP addresses or CIDR ranges such as 10.0.0.0/8',
+  ).optional(),
   rateLimitPerMinute: createCountSchema(1200),
-  databasePoolSize: createCountSchema(16),
+  databasePoolSize: z.coerce.number().int().min(MIN_POOL_SIZE).default(16),
   chainPollIntervalMs: createCountSchema(1000),
   logLevel: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

@@ -1,4 +1,5 @@
 import { readCatalogue } from './catalogue';
+import { verifyCatalogueIfReachable } from './chain/catalogue-check';
 import type { Clock, ServerContext } from './context';
 import { connectDatabase } from './database/client';
 import { migrateDatabase } from './database/migrate';
@@ -10,14 +11,14 @@ import { createLogger } from './logger';
 import { runIndependently } from './run-independently';
 import type { Settings } from './settings';
 
-export type ServerParts = {
+type ServerParts = {
   settings: Settings;
   clock: Clock;
   /** The exported web app. Without it the server answers API routes only. */
   webDirectory?: string;
 };
 
-export type RunningServer = { url: string; context: ServerContext; stop: StopFunction };
+type RunningServer = { url: string; context: ServerContext; stop: StopFunction };
 
 /** Does all timed work that is due by the clock. One feature's failure does not skip the others. */
 export function runDueWork(context: ServerContext): Promise<void> {
@@ -40,6 +41,7 @@ export async function startServer({
   }
 
   try {
+    await verifyCatalogueIfReachable(context);
     await migrateDatabase(database);
     const jobHandlers: JobHandlers = Object.assign({}, ...features.map((feature) => feature.jobs));
     stopFunctions.push(await startJobRunner(context, { ...jobHandlers, runDueWork }));

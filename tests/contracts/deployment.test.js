@@ -7,9 +7,10 @@ import { test } from 'node:test';
 import { promisify } from 'node:util';
 
 import { computeAccountAddress } from '@server/chain/accounts/account-address';
+import { verifyCatalogue } from '@server/chain/catalogue-check';
 import { accountAbi, accountEventsAbi, deskAbi, factoryAbi } from '@server/chain/contract-abis';
 
-import { compiledAbis, connectToChain } from '../support/chain-transactions.js';
+import { compiledAbis, connectToChain, createAddress } from '../support/chain-transactions.js';
 import { deployAccount } from '../support/direct-actions.js';
 import { chain, createPasskey } from './account-harness.js';
 
@@ -45,11 +46,32 @@ test('no function can change a price feed or the implementation', () => {
   assert.deepEqual(listWriteFunctionNames(compiledAbis.factory), ['deployAccount']);
 });
 
+test('a catalogue that the chain contradicts is refused', async () => {
+  const { network, contracts, assets } = chain.catalogue;
+  const [cash] = assets;
+  const cases = [
+    [{ network: { ...network, chainId: 1 } }, /serves chain 31337/],
+    [{ assets: [{ ...cash, decimals: 18 }] }, /USDC has 6 decimals on chain/],
+    [{ assets: [{ ...cash, tokenAddress: createAddress() }] }, /no token contract/],
+    [{ contracts: { ...contracts, implementationAddress: createAddress() } }, /no factory/],
+    [
+      { contracts: { ...contracts, factoryAddress: contracts.implementationAddress } },
+      /no factory/,
+    ],
+  ];
+  for (const [changes, message] of cases) {
+    await assert.rejects(
+      verifyCatalogue(connectToChain(chain), { ...chain.catalogue, ...changes }),
+      { name: 'SettingsError', message },
+    );
+  }
+});
+
 test('deploy:contracts prints a contracts block from which account addresses follow', async (context) => {
   const directory = await mkdtemp(join(tmpdir(), 'onefold-'));
   context.after(() => rm(directory, { recursive: true }));
   const cataloguePath = join(directory, 'catalogue.json');
-  await writeFile(cataloguePath, JSON.stringify({ assets: chain.catalogue.assets }));
+  await writeFile(cataloguePath, JSON.stringify({ ...chain.catalogue, contracts: undefined }));
 
   const { stdout } = await promisify(execFile)('npm', ['run', '--silent', 'deploy:contracts'], {
     env: {

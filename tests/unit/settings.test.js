@@ -23,3 +23,14 @@ test('an invalid secret is named without its value', () => {
       !message.includes('hunter2'),
   );
 });
+
+test('a well-formed value that cannot work is listed as invalid', () => {
+  const environment = {
+    SERVED_COUNTRIES: 'US,UK',
+    DATABASE_POOL_SIZE: '2',
+    TRUSTED_PROXIES: '10.0.0',
+  };
+  for (const name of Object.keys(environment)) {
+    assert.throws(() => parseSettings(environment), new RegExp(`${name}: (?!missing)`));
+  }
+});
