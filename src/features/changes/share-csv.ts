@@ -1,17 +1,11 @@
-import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+
+import { writeExportedFile } from '@/state/exported-file';
 
 import type { CsvFile } from './range-csv';
 
 /** Opens the system's share sheet with the file. */
 export async function shareCsv({ name, content }: CsvFile): Promise<void> {
-  // The receiving app may read the file after the sheet has closed, so the next export deletes it.
-  const directory = new Directory(Paths.cache, 'exports');
-  if (directory.exists) directory.delete();
-  directory.create();
-
-  const file = new File(directory, name);
-  file.create();
-  file.write(content);
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  const { uri } = writeExportedFile(name, content);
+  await shareAsync(uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }
