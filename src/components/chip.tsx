@@ -48,7 +48,12 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  target: { justifyContent: 'center', maxWidth: '100%', borderRadius: RADII.pill },
+  target: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.pill,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { findExtremes, getAxisLabels } from '@/features/dashboard/chart/describe-chart';
+import { addFlowSteps, listVertices } from '@/features/dashboard/chart/flow-steps';
 import { listMarkers } from '@/features/dashboard/chart/markers';
 import { LABEL_GAP, placeLabel } from '@/features/dashboard/chart/place-label';
 import {
@@ -26,6 +27,12 @@ const NO_EVENTS = {
   purchaseCount: 0,
   tradeCount: 0,
 };
+const NOON_DEPOSIT = {
+  kind: 'deposit',
+  status: 'confirmed',
+  at: '2026-06-01T16:00:00.000Z',
+  amountUsd: '50.00',
+};
 
 const dates = createDateFormatter(TIME_ZONE, () => new Date('2026-06-30T15:00:00Z'));
 
@@ -46,6 +53,12 @@ function listMarkerDirections(totalUsd, eventsByIndex, pointCount = 5) {
     events: eventsByIndex[index] && { ...NO_EVENTS, ...eventsByIndex[index] },
   }));
   return listMarkers(points, projectPoints(points, FRAME)).map(({ direction }) => direction);
+}
+
+/** Projects one day that starts at $0 and has a $50 top-up. */
+function projectFirstDay(recentActivity) {
+  const points = buildPoints(['0.00', '50.00']);
+  return addFlowSteps(projectPoints(points, FRAME), { points, recentActivity });
 }
 
 function sampleLine(plotPoints, yKey) {
@@ -83,6 +96,34 @@ test('two points at the same instant span the plot', () => {
     projectPoints(points, FRAME).map(({ x }) => x),
     [8, 280],
   );
+});
+
+test('a first top-up is a step at its own time, not a diagonal', () => {
+  const [start, end] = projectFirstDay([NOON_DEPOSIT]);
+  assert.deepEqual(
+    listVertices([start, end]).map(({ x, y }) => [x, y]),
+    [
+      [8, start.y],
+      [144, start.y],
+      [144, end.y],
+      [280, end.y],
+    ],
+  );
+});
+
+test('a top-up that has left the recent activity is a step at the start of its period', () => {
+  const [, end] = projectFirstDay([{ ...NOON_DEPOSIT, amountUsd: '1.00' }]);
+  assert.equal(end.stepX, 24);
+});
+
+test('a position on a step selects the point that has its top-up', () => {
+  assert.equal(findNearestIndex(projectFirstDay([]), 24), 1);
+});
+
+test('a change that is mostly earnings has no step', () => {
+  const points = buildPoints(['100.00', '150.00'], { 1: { withoutEarningsUsd: '105.00' } });
+  const plotPoints = projectPoints(points, FRAME);
+  assert.deepEqual(addFlowSteps(plotPoints, { points, recentActivity: [] }), plotPoints);
 });
 
 test('a tick that sets a slightly higher high does not move the earlier points', () => {

@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
   label: { flexGrow: 1, flexShrink: 1 },
   bar: { position: 'absolute', left: BAR_OFFSET, height: 8, borderRadius: RADII.pill },

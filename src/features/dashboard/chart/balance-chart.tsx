@@ -3,16 +3,17 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TYPOGRAPHY } from '@/constants/theme';
 import { useAmountMask } from '@/hooks/use-amount-mask';
+import { useContentWidth } from '@/hooks/use-content-width';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import type { Dashboard } from '@common/api/dashboard.api';
 
-import { useContentWidth } from '../use-content-width';
 import { BalanceLines } from './balance-lines';
 import { MAX_CHART_FONT_SCALE, PLOT_HEIGHT } from './chart-layout';
 import { ChartLegend } from './chart-legend';
 import { describeChart, getAxisLabels } from './describe-chart';
 import { ExtremeLabels } from './extreme-labels';
 import { FlowMarker } from './flow-marker';
+import { addFlowSteps, listVertices } from './flow-steps';
 import { listMarkers, MARKER_SIZE } from './markers';
 import { LABEL_GAP } from './place-label';
 import { projectPoints } from './plot-points';
@@ -28,7 +29,8 @@ export function BalanceChart({ dashboard }: { dashboard: Dashboard }): ReactNode
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHART_FONT_SCALE);
 
   const verticalInset = LABEL_GAP + TYPOGRAPHY.micro.lineHeight * fontScale;
-  const plotPoints = projectPoints(points, { width, height: PLOT_HEIGHT, verticalInset });
+  const frame = { width, height: PLOT_HEIGHT, verticalInset };
+  const plotPoints = addFlowSteps(projectPoints(points, frame), dashboard);
   const markers = listMarkers(points, plotPoints);
 
   return (
@@ -40,7 +42,7 @@ export function BalanceChart({ dashboard }: { dashboard: Dashboard }): ReactNode
           aria-label={describeChart(dashboard, dates, maskLabel)}
           style={styles.plot}
         >
-          <BalanceLines plotPoints={plotPoints} width={width} height={PLOT_HEIGHT} />
+          <BalanceLines plotPoints={listVertices(plotPoints)} width={width} height={PLOT_HEIGHT} />
           <ExtremeLabels
             points={points}
             plotPoints={plotPoints}

@@ -10,6 +10,7 @@ import type { HistoryPoint } from '@common/api/dashboard.api';
 
 import { useHasSelection } from '../point-selection';
 import { findExtremes } from './describe-chart';
+import { listVertices } from './flow-steps';
 import { placeLabel, type LabelSide } from './place-label';
 import type { PlotPoint } from './plot-points';
 
@@ -38,7 +39,11 @@ export function ExtremeLabels({
     if (!point || !anchor) return null;
     const text = `${name} ${maskText(formatUsd(point.totalUsd))}`;
     const width = estimateEmWidth(text) * fontSize;
-    const position = placeLabel({ anchor, side, width, height }, plotPoints, plotWidth);
+    const position = placeLabel(
+      { anchor, side, width, height },
+      listVertices(plotPoints),
+      plotWidth,
+    );
     return (
       <AppText
         variant="micro"

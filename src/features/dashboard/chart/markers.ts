@@ -32,7 +32,9 @@ function findMarkedFlow({ events, totalUsd }: HistoryPoint): Flow | undefined {
 export function listMarkers(points: HistoryPoint[], plotPoints: PlotPoint[]): Marker[] {
   const flows = points.map(findMarkedFlow);
   const candidates = plotPoints
-    .flatMap(({ x, y }, index) => (flows[index] ? { ...flows[index], x, y } : []))
+    .flatMap(({ x, y, stepX }, index) =>
+      flows[index] ? { ...flows[index], x: stepX ?? x, y } : [],
+    )
     .sort((left, right) => Number(right.amount - left.amount));
 
   const markers: Marker[] = [];

@@ -4,7 +4,14 @@ import type { HistoryPoint } from '@common/api/dashboard.api';
 export type PlotFrame = { width: number; height: number; verticalInset: number };
 
 /** A history point in layout units from the top left of the plot. */
-export type PlotPoint = { x: number; y: number; withoutEarningsY: number; isEstimated: boolean };
+export type PlotPoint = {
+  x: number;
+  y: number;
+  withoutEarningsY: number;
+  isEstimated: boolean;
+  /** Where the lines step to this point's values. Without it, they slope from the previous point. */
+  stepX?: number;
+};
 
 /** Both indexes are inclusive, so consecutive stretches share a point. */
 type Stretch = { startIndex: number; endIndex: number; isEstimated: boolean };
@@ -58,8 +65,11 @@ export function projectPoints(points: HistoryPoint[], frame: PlotFrame): PlotPoi
   });
 }
 
+/** A point that follows a step extends back to that step. */
 export function findNearestIndex(plotPoints: PlotPoint[], x: number): number {
-  const distances = plotPoints.map((point) => Math.abs(point.x - x));
+  const distances = plotPoints.map((point) =>
+    Math.max((point.stepX ?? point.x) - x, x - point.x, 0),
+  );
   return distances.lastIndexOf(Math.min(...distances));
 }
 

@@ -6,10 +6,10 @@ import { GainText } from '@/components/gain-text';
 import { MoneyText } from '@/components/money-text';
 import { SPACING, TYPOGRAPHY, type Tone } from '@/constants/theme';
 import { formatPercent, formatUsd, getSign } from '@/format/numbers';
+import { useContentWidth } from '@/hooks/use-content-width';
 import { estimateEmWidth } from '@/hooks/use-fitted-font-size';
 import type { Dashboard } from '@common/api/dashboard.api';
 
-import { useContentWidth } from '../use-content-width';
 import { Tile, TILE_INSET } from './tile';
 
 type CardStatus = Dashboard['card']['status'];
@@ -57,7 +57,8 @@ export function BalanceTiles({ dashboard }: { dashboard: Dashboard }): ReactNode
     holdingsUsd,
     card.monthSpendUsd,
   ]);
-  const amountProps = { variant: 'title', style: { fontSize } } as const;
+  // `fontSize` already fits the system's text size, so 0 removes the limit on scaling.
+  const amountProps = { variant: 'title', maxFontSizeMultiplier: 0, style: { fontSize } } as const;
   const isOwed = getSign(spendableUsd) < 0;
   const hasHold = getSign(onHoldUsd) > 0;
   const unusableCard = UNUSABLE_CARD_TEXTS[card.status];

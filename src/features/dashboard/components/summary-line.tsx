@@ -5,8 +5,7 @@ import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY } from '@/constants/theme';
-
-import { useContentWidth } from '../use-content-width';
+import { useContentWidth } from '@/hooks/use-content-width';
 
 type SummaryLineProps = { amount?: ReactNode; text: string; onPress?(): void };
 
