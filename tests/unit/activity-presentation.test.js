@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { listActivityFields } from '@/features/activity/activity-fields';
-import { describeActivity } from '@/features/activity/describe-activity';
+import { describeActivity, describeFee } from '@/features/activity/describe-activity';
 import { explainActivity } from '@/features/activity/explain-activity';
 
 import { assertFields } from '../support/assert-fields.js';
@@ -76,6 +76,19 @@ describe('describeActivity', () => {
 
   test('shows a deposit without a price in units', () => {
     assert.equal(describeActivity({ ...DEPOSIT, amountUsd: null }).amount, '+0.02 ETH');
+  });
+
+  test('names the merchant that cashback came from', () => {
+    const cashback = { kind: 'cashback', amountUsd: '0.40', merchantName: 'Noodle Bar' };
+    assert.equal(describeActivity(cashback).detail, 'Noodle Bar');
+  });
+});
+
+test('describeFee shows the fee in place of the amount traded', () => {
+  assertFields(describeFee(TRADE), {
+    title: 'Bought Apple',
+    detail: 'Trading fee',
+    amount: '−$0.12',
   });
 });
 

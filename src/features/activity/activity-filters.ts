@@ -18,7 +18,7 @@ export const FILTER_LABELS: Record<ActivityFilter, string> = {
   savings: 'Savings moves',
   interest: 'Interest',
   cashback: 'Cashback',
-  fees: 'With a fee',
+  fees: 'Fees',
 };
 
 export const PERIOD_LABELS: Record<HistoryRange, string> = {

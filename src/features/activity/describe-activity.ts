@@ -49,6 +49,16 @@ function describeTrade(trade: ActivityOfKind<'trade'>): KindDescription {
   return trade.autoSell ? { ...description, detail: 'Auto-sell' } : description;
 }
 
+function describeCashback(cashback: ActivityOfKind<'cashback'>): KindDescription {
+  const isReversal = getSign(cashback.amountUsd) < 0;
+  return {
+    title: isReversal ? 'Cashback taken back' : 'Cashback',
+    detail: cashback.merchantName,
+    icon: 'cashback',
+    direction: isReversal ? 'out' : 'in',
+  };
+}
+
 export function formatConfirmations(deposit: ActivityOfKind<'deposit'>): string {
   const { confirmations, requiredConfirmations } = deposit;
   return `${Math.min(confirmations, requiredConfirmations)} of ${requiredConfirmations}`;
@@ -86,9 +96,7 @@ function describeKind(activity: Activity): KindDescription {
         direction: 'internal',
       };
     case 'cashback':
-      return getSign(activity.amountUsd) < 0
-        ? { title: 'Cashback taken back', icon: 'cashback', direction: 'out' }
-        : { title: 'Cashback', icon: 'cashback', direction: 'in' };
+      return describeCashback(activity);
     case 'interest':
       return { title: 'Savings interest', icon: 'interest', direction: 'in' };
   }
@@ -111,4 +119,18 @@ export function describeActivity(activity: Activity): ActivityDescription {
   const movesMoney = status.state === 'pending' || status.state === 'complete';
   const sign = movesMoney ? DIRECTION_SIGNS[description.direction] : 0;
   return { ...description, status, sign, amount: `${SIGN_PREFIXES[sign]}${amount}`, quantity };
+}
+
+/** Describes the fee of a trade or withdrawal, so that a list of them adds up to the fees paid. */
+export function describeFee(activity: Activity): ActivityDescription {
+  const description = describeActivity(activity);
+  if (!('feeUsd' in activity)) return description;
+  return {
+    ...description,
+    detail: activity.kind === 'trade' ? 'Trading fee' : 'Network fee',
+    direction: 'out',
+    sign: -1,
+    amount: `${SIGN_PREFIXES[-1]}${formatUsd(activity.feeUsd)}`,
+    quantity: undefined,
+  };
 }

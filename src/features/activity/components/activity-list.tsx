@@ -32,7 +32,7 @@ const ROW_OVERLAP = 2;
 // Anchoring would follow the first row down the list when a filter is removed or a day begins.
 const SCROLL_ANCHORING = { disabled: true };
 
-function ListItem({ entry }: { entry: ListEntry }): ReactNode {
+function ListItem({ entry, showsFee }: { entry: ListEntry; showsFee: boolean }): ReactNode {
   const styles = useStyles();
   const { formatRelativeDate } = useDateFormatter();
   if (entry.type === 'day') {
@@ -44,7 +44,7 @@ function ListItem({ entry }: { entry: ListEntry }): ReactNode {
   }
   return (
     <View style={[styles.row, entry.isFirst && styles.firstRow, entry.isLast && styles.lastRow]}>
-      <ActivityRow activity={entry.activity} />
+      <ActivityRow activity={entry.activity} showsFee={showsFee} />
     </View>
   );
 }
@@ -82,7 +82,7 @@ export function ActivityList({
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
-      renderItem={({ item }) => <ListItem entry={item} />}
+      renderItem={({ item }) => <ListItem entry={item} showsFee={query.filter === 'fees'} />}
       onEndReached={requestNextPage}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -6,27 +6,33 @@ import { IconDisc } from '@/components/icon-disc';
 import { ListRow } from '@/components/list-row';
 import { useAmountMask } from '@/hooks/use-amount-mask';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useMaxAmountScale } from '@/hooks/use-fitted-font-size';
 import type { Activity } from '@common/api/activity-item';
 
 import { cacheActivity } from '../activity-cache';
 import { STATE_TONES } from '../activity-status';
 import { getActivityTones } from '../activity-tones';
-import { describeActivity } from '../describe-activity';
+import { describeActivity, describeFee } from '../describe-activity';
 
 type ActivityRowProps = {
   activity: Activity;
   /** Set it where no heading above the row names the day. */
   showsDate?: boolean;
+  /** Shows the item's fee in place of its amount. */
+  showsFee?: boolean;
 };
 
-export function ActivityRow({ activity, showsDate }: ActivityRowProps): ReactNode {
+export function ActivityRow({ activity, showsDate, showsFee }: ActivityRowProps): ReactNode {
   const { maskText, maskLabel } = useAmountMask();
   const { formatRelativeDate, formatTime } = useDateFormatter();
-  const description = describeActivity(activity);
+  const description = showsFee ? describeFee(activity) : describeActivity(activity);
   const { title, detail, icon, status, amount, quantity } = description;
   const { iconTone, amountTone } = getActivityTones(description);
+  const maxAmountScale = useMaxAmountScale(maskText(amount), 'strong');
   const time = formatTime(activity.at);
   const timestamp = showsDate ? `${formatRelativeDate(activity.at)}, ${time}` : time;
+  // A date and a merchant name do not fit on one line.
+  const showsDetail = detail && !(showsDate && activity.kind === 'cashback');
   const isComplete = status.state === 'complete';
   const spokenParts = [title, maskLabel(amount), !isComplete && status.label, timestamp, detail];
 
@@ -38,13 +44,18 @@ export function ActivityRow({ activity, showsDate }: ActivityRowProps): ReactNod
   return (
     <ListRow
       title={title}
-      subtitle={detail ? `${timestamp} · ${detail}` : timestamp}
+      subtitle={showsDetail ? `${timestamp} · ${detail}` : timestamp}
       accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
       onPress={openDetail}
       leading={<IconDisc name={icon} tone={iconTone} />}
       trailing={
         <>
-          <AppText variant="strong" tone={amountTone} isTabular>
+          <AppText
+            variant="strong"
+            tone={amountTone}
+            isTabular
+            maxFontSizeMultiplier={maxAmountScale}
+          >
             {maskText(amount)}
           </AppText>
           {!isComplete && (
