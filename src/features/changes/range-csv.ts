@@ -8,10 +8,16 @@ import { serializeCsv, type CsvCell } from './csv';
 
 export type CsvFile = { name: string; content: string };
 
+/** Price ticks move the total after the read, so it is as recent as its newest price. */
+function getValuationTime({ asOf, holdings }: Dashboard): string {
+  return holdings.reduce((latest, { priceAt }) => (priceAt > latest ? priceAt : latest), asOf);
+}
+
 /** Returns the breakdown and every point of the range as one table, in the account's time zone. */
 export function buildRangeCsv(dashboard: Dashboard): CsvFile {
-  const { range, asOf, timeZone, change, points } = dashboard;
-  const { formatTime } = createDateFormatter(timeZone, () => new Date(asOf));
+  const { range, timeZone, change, points } = dashboard;
+  const valuedAt = getValuationTime(dashboard);
+  const { formatTime } = createDateFormatter(timeZone, () => new Date(valuedAt));
   const { flows, earnings } = listChangeLines(change);
 
   /** 2026-12-09 14:05, which spreadsheets read as a date in every locale. */
@@ -30,7 +36,7 @@ export function buildRangeCsv(dashboard: Dashboard): CsvFile {
   const rows: CsvCell[][] = [
     ['What changed', 'Start', formatLocalTime(change.openedAt), parseUsd(change.openingUsd)],
     ...[...flows, ...earnings].map(({ label, amount }) => ['What changed', label, '', amount]),
-    ['What changed', 'Now', formatLocalTime(asOf), parseUsd(dashboard.totalUsd)],
+    ['What changed', 'Now', formatLocalTime(valuedAt), parseUsd(dashboard.totalUsd)],
     [
       'Earned',
       `Earned (${change.returnPct}% time-weighted return)`,
@@ -46,14 +52,14 @@ export function buildRangeCsv(dashboard: Dashboard): CsvFile {
     ...points.map((point) => [
       'History',
       'Balance',
-      formatLocalTime(point.at),
+      formatLocalTime(point === points.at(-1) ? valuedAt : point.at),
       parseUsd(point.totalUsd),
       parseUsd(point.withoutEarningsUsd),
       point.estimated ? 'Yes' : 'No',
     ]),
   ];
   return {
-    name: `onefold-${range}-${getLocalDate(new Date(asOf), timeZone)}.csv`,
+    name: `onefold-${range}-${getLocalDate(new Date(valuedAt), timeZone)}.csv`,
     content: serializeCsv(header, rows),
   };
 }
