@@ -24,7 +24,7 @@ const DIRECTIONS: Record<Sign, { tone: Tone; prefix: string; spokenPrefix: strin
 /** ▲ $482.46 (4.08%), from `amount`, `percent` or both. The amount obeys "hide amounts". */
 export function GainText({ amount, percent, ...textProps }: GainTextProps): ReactNode {
   const { maskText, maskLabel } = useAmountMask();
-  const sign = getSign(amount ?? percent ?? 0n);
+  const sign = getSign(amount ?? percent ?? '0');
   const { tone, prefix, spokenPrefix } = DIRECTIONS[sign];
   const percentText = percent === undefined ? '' : formatPercentAfterArrow(percent, sign);
 

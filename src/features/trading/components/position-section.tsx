@@ -10,7 +10,7 @@ import { MoneyText } from '@/components/money-text';
 import { Notice } from '@/components/notice';
 import { SectionHeader } from '@/components/section-header';
 import { SkeletonGroup, SkeletonRows } from '@/components/skeleton';
-import { formatPrice, formatQuantity } from '@/format/numbers';
+import { formatPrice, formatQuantity, getSign } from '@/format/numbers';
 import { useAmountMask } from '@/hooks/use-amount-mask';
 import { useIsOffline } from '@/state/connection-store';
 import { useLivePrice } from '@/state/price-store';
@@ -37,7 +37,7 @@ function ValueRows({ asset: { symbol, decimals }, position }: PositionProps): Re
   const quantity = parseDecimal(position.quantity, decimals);
   const value = calculateValue(quantity, decimals, parsePrice(tick.priceUsd));
   const cost = parseUsd(position.costUsd);
-  const gainPct = cost > 0n ? calculatePercent(value - cost, cost) : undefined;
+  const gainPct = getSign(cost) > 0 ? calculatePercent(value - cost, cost) : undefined;
   return (
     <>
       <DetailRow label="Value" value={<MoneyText amount={value} />} />
