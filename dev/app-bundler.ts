@@ -1,20 +1,31 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { StopFunction } from '@server/feature';
 
 import { APP_PORT, APP_URL } from './ports';
-import { waitUntil } from './stack/wait-until';
 
 export type AppBundler = { waitUntilBundled(): Promise<void>; stop: StopFunction };
 
 const APP_DIRECTORY = new URL('app', import.meta.url);
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+const POLL_INTERVAL_MS = 200;
+
+/** It has no timeout, since Metro's start takes over a minute on a busy machine. */
+async function waitForPage(metro: ChildProcess): Promise<Response> {
+  while (!metro.exitCode) {
+    const page = await fetch(APP_URL).catch(() => undefined);
+    if (page) return page;
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`Metro exited with code ${metro.exitCode} before it listened`);
+}
 
 /** Requests the page's script, so that Metro builds it before a browser asks for it. */
-async function buildWebBundle(): Promise<void> {
-  const page = await waitUntil('Metro answers', () => fetch(APP_URL).catch(() => undefined));
+async function buildWebBundle(metro: ChildProcess): Promise<void> {
+  const page = await waitForPage(metro);
   const [, scriptPath = ''] = /<script src="([^"]+)"/.exec(await page.text()) ?? [];
   const response = await fetch(new URL(scriptPath, APP_URL));
   const body = await response.text();
@@ -35,7 +46,7 @@ export function startAppBundler(): AppBundler {
   );
   const exit = once(child, 'exit');
   process.once('exit', () => child.kill());
-  const bundling = buildWebBundle();
+  const bundling = buildWebBundle(child);
   return {
     waitUntilBundled: () => bundling,
     async stop() {

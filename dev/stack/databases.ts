@@ -59,11 +59,13 @@ export async function createScratchDatabase(): Promise<string> {
   return databaseUrl;
 }
 
-export async function isDatabaseEmpty(databaseUrl: string): Promise<boolean> {
+export async function listTableNames(databaseUrl: string): Promise<string[]> {
   const client = new Client({ connectionString: databaseUrl });
   await client.connect();
-  const { rowCount } = await client
-    .query(`select from pg_tables where schemaname = 'public'`)
+  const { rows } = await client
+    .query<{ relname: string }>(
+      `select relname from pg_stat_user_tables where schemaname <> 'drizzle'`,
+    )
     .finally(() => client.end());
-  return rowCount === 0;
+  return rows.map(({ relname }) => relname);
 }
