@@ -3,6 +3,7 @@ import { desc } from 'drizzle-orm';
 import { fastify } from 'fastify';
 import { z } from 'zod';
 
+import { ApiError, ERROR_STATUSES } from '@common/api/api-error';
 import type { AutomaticReviewer } from '@dev/identity/automatic-reviewer';
 import { DEMO_PRIVATE_KEY } from '@dev/passkeys/demo-key';
 import { createSoftwarePasskey } from '@dev/passkeys/software-passkey';
@@ -39,6 +40,12 @@ export async function startSandbox(
   let switches = { isFeedPaused: false, isReviewAutomatic: true };
   const app = fastify({ forceCloseConnections: true });
   await app.register(fastifyStatic, { root: new URL('page', import.meta.url) });
+  app.setErrorHandler((error, _request, reply) => {
+    if (error instanceof z.ZodError)
+      return reply.code(ERROR_STATUSES.invalid).send({ message: error.issues[0]?.message });
+    if (error instanceof ApiError) reply.code(ERROR_STATUSES[error.code]);
+    return reply.send(error);
+  });
 
   app.get('/state', async () => ({
     switches,

@@ -1,6 +1,7 @@
 :root {
   color-scheme: light dark;
   font-family: system-ui, sans-serif;
+  font-variant-ligatures: no-contextual;
   color: light-dark(#122039, #e8eefb);
   background: light-dark(#f3f6fc, #0a1428);
 }

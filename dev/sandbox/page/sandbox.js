@@ -1,3 +1,5 @@
+const STOPPED_MESSAGE = 'The sandbox has stopped. Run npm run dev again.';
+
 const accountSelect = document.querySelector('#account');
 const switchesForm = document.querySelector('#switches');
 
@@ -22,10 +24,10 @@ async function submitForm(form, path, body) {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify(body),
-  });
-  output.textContent = (await response.json()).message;
-  output.classList.toggle('failed', !response.ok);
-  await loadState();
+  }).catch(() => undefined);
+  output.textContent = response ? (await response.json()).message : STOPPED_MESSAGE;
+  output.classList.toggle('failed', !response?.ok);
+  if (response) await loadState();
 }
 
 for (const form of document.querySelectorAll('.account-action')) {
