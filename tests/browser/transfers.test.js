@@ -276,10 +276,10 @@ describe('Withdraw', () => {
     await page.getByText('Your money was released, and no fee was charged.').waitFor();
   });
 
-  test('is disabled offline, with the reason', async () => {
+  test('is disabled while the server is unreachable, with the reason', async () => {
     const { page, network } = await openFundedApp('/withdraw');
     await getAmountField(page).waitFor();
-    await network.setOffline(true);
+    await network.setServerDown(true);
     await page.getByText(OFFLINE_REASON).waitFor();
     assert.equal(await getButton(page, 'Review withdrawal').isDisabled(), true);
   });

@@ -47,7 +47,7 @@ export function PriceChart({ type, candles, timeLabels }: PriceChartProps): Reac
 
   // The axes are native views, since Skia would need a bundled font to draw their labels.
   function updateGridLines(_xScale: Scale, yScale: Scale): void {
-    const prices = yScale.ticks(GRID_LINE_COUNT);
+    const prices: number[] = yScale.ticks(GRID_LINE_COUNT);
     const [first = 0, second = 1] = prices;
     const step = Math.abs(second - first);
     const lines = prices.map((price) => ({

@@ -32,7 +32,7 @@ export function PriceSection({ symbol }: { symbol: string }): ReactNode {
       <ChartFrame query={seriesQuery} type={chartType} />
       <View style={styles.controls}>
         <View style={styles.ranges}>
-          <SegmentedControl
+          <SegmentedControl<CandleRange>
             label="Chart range"
             options={RANGE_OPTIONS}
             value={range}
