@@ -1,4 +1,5 @@
 import { addHours } from 'date-fns/addHours';
+import { sql } from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -31,6 +32,7 @@ import {
   getBalances,
   getLatestTransfer,
   moveIntoSavings,
+  runServerStep,
 } from '../support/transfers.js';
 
 const stack = await startTestStack();
@@ -203,4 +205,22 @@ test('a new chain is not consistent with a database that has booked another', as
   await runAndStop(await startLocalChain(), async (chain) => {
     assert.equal(await isChainConsistent(stack.environment.DATABASE_URL, chain), false);
   });
+});
+
+test('an exit of tokens that were never credited takes nothing from a later deposit', async () => {
+  await publishPrices(stack, { BTC: '50000' });
+  const user = await createFundedUser(stack, {});
+  await stack.chain.sendAsset('BTC', getAccountAddress(user), '1');
+  await runServerStep(stack);
+  // A transfer from before its asset was listed has no event.
+  await stack.context.database.execute(
+    sql`delete from chain_events where user_id = ${user.profile.id}`,
+  );
+
+  await executeDirectAction(stack, user, buildExit('BTC'));
+  await depositAsset(stack, user, 'BTC', '0.002');
+  await runServerStep(stack);
+
+  assertFields(await getBalances(user), { totalUsd: '100.00' });
+  await assertReconciled(stack, user);
 });

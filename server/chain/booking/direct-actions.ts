@@ -1,10 +1,13 @@
 import type { Address } from 'viem';
 
+import { getMinimum } from '@common/decimal';
 import { getCallFlows, getFlowQuantity } from '@server/chain/accounts/call-flows';
 import { listActions } from '@server/chain/actions/actions.repository';
 import { revokeAction } from '@server/chain/actions/actions.service';
 import { findAssetByToken } from '@server/chain/indexer/deposit-events';
 import type { ChainHandlers, DirectActionEvent } from '@server/chain/indexer/event-types';
+import { sumUnbookedDeposits } from '@server/chain/indexer/events.repository';
+import { getChainQuantity } from '@server/chain/relayer/settlement';
 import { getBalance, type UserTransaction } from '@server/ledger/user-transaction';
 
 import { getActionHandler } from './action-outcomes';
@@ -34,9 +37,12 @@ export async function bookDirectAction(
   const asset = findAssetByToken(transaction.context.catalogue, action.token);
   if (!asset) return undefined;
   const { symbol } = asset;
-  const quantity = action.amount + action.fee;
-  const { available, savings } = getBalance(transaction, symbol);
-  if (quantity > available + savings) await revokeActionsSpending(transaction, action.token);
+  const balance = getBalance(transaction, symbol);
+  const unbooked = await sumUnbookedDeposits(transaction.db, transaction.user.id, symbol);
+  // Tokens from before the asset was listed were never credited. Waiting for them would take later ones.
+  const quantity = getMinimum(action.amount + action.fee, getChainQuantity(balance) + unbooked);
+  if (quantity > balance.available + balance.savings)
+    await revokeActionsSpending(transaction, action.token);
 
   const exit = { symbol, quantity, to: action.to, txHash };
   const amount = quantity - (await handlers.transfers.onDirectExit(transaction, exit));

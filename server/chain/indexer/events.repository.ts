@@ -1,5 +1,7 @@
 import { and, eq, gt, lte } from 'drizzle-orm';
 
+import { sumIntegers } from '@common/decimal';
+import type { Quantity } from '@common/money';
 import { changeNativeBalance } from '@server/chain/accounts/accounts.repository';
 import {
   chainCursors,
@@ -94,4 +96,17 @@ export async function hasUnconfirmedEvents(db: Executor, cursor: Cursor): Promis
 
 export async function hasUnbookedEvents(db: Executor, userId: string): Promise<boolean> {
   return (await db.$count(chainEvents, eq(chainEvents.userId, userId))) > 0;
+}
+
+export async function sumUnbookedDeposits(
+  db: Executor,
+  userId: string,
+  symbol: string,
+): Promise<Quantity> {
+  const rows = await db.select().from(chainEvents).where(eq(chainEvents.userId, userId));
+  return sumIntegers(
+    rows.map(({ event }) =>
+      event.kind === 'deposit' && event.symbol === symbol ? event.quantity : 0n,
+    ),
+  );
 }
