@@ -33,7 +33,7 @@ function repriceHolding(holding: Holding, tick: PriceTick | undefined): Holding 
 }
 
 /** Values the holdings at those `ticks` that are not older than the prices that the server used. */
-export function repriceBalances<Body extends Balances>(balances: Body, ticks: TicksBySymbol): Body {
+function repriceBalances<Body extends Balances>(balances: Body, ticks: TicksBySymbol): Body {
   const holdings = balances.holdings.map((holding) =>
     repriceHolding(holding, ticks[holding.symbol]),
   );

@@ -4,7 +4,7 @@ import { parseDecimal, serializeDecimal } from './decimal';
 import { CASH_SYMBOL } from './money';
 
 /** `amount` is a decimal string as the API takes it. `error` is a message for the user. */
-export type TypedAmount = { amount: string; error?: never } | { amount?: never; error: string };
+type TypedAmount = { amount: string; error?: never } | { amount?: never; error: string };
 
 const MAX_WHOLE_DIGITS = 12;
 const DOLLAR_UNITS = ['USD', CASH_SYMBOL];

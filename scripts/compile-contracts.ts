@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Abi, Hex } from 'viem';
 
-export type CompiledContract = { abi: Abi; bytecode: Hex };
+type CompiledContract = { abi: Abi; bytecode: Hex };
 
 type CompilerOutput = {
   errors?: { severity: string; formattedMessage: string }[];

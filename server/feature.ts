@@ -7,7 +7,7 @@ import type { JobHandlers } from './jobs';
 
 export type StopFunction = () => Promise<void>;
 
-/** What one feature folder contributes to the server. */
+/** What one feature directory contributes to the server. */
 export type Feature = {
   routes?: Partial<RouteHandlers>;
   authenticators?: Partial<Authenticators>;

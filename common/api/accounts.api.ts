@@ -31,7 +31,7 @@ export const emailSchema = z
     'Enter an email address such as name@example.com.',
   );
 
-export const profileSchema = z.object({
+const profileSchema = z.object({
   id: z.uuid(),
   email: z.string().nullable(),
   country: z.string().nullable(),

@@ -62,7 +62,7 @@ export const tradeActivitySchema = baseSchema.extend({
   filledAt: instantSchema.nullable(),
 });
 
-export const purchaseActivitySchema = baseSchema.extend({
+const purchaseActivitySchema = baseSchema.extend({
   kind: z.literal('purchase'),
   ...merchantFields,
   status: z.enum(['authorized', 'settled', 'declined', 'reversed']),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { decimalSchema, instantSchema, symbolSchema } from './fields';
 import type { RouteDefinitions } from './route-definition';
 
-export const priceTickSchema = z.object({
+const priceTickSchema = z.object({
   symbol: z.string(),
   priceUsd: decimalSchema,
   /** The change over the 24 hours before `at`. Null when no price is stored from that long ago. */

@@ -1,6 +1,6 @@
 import type { ZodType } from 'zod';
 
-export type RouteAccess = 'public' | 'user' | 'staff' | 'cardNetwork';
+type RouteAccess = 'public' | 'user' | 'staff' | 'cardNetwork';
 
 export type RouteDefinition = {
   summary: string;

@@ -14,7 +14,7 @@ import { FAUCET_ADDRESS } from './test-assets';
 type FaucetTransaction = { to?: Address; data?: Hex; value?: bigint };
 
 /** Resolves once the transaction is mined, and rejects if it reverts. */
-export type SendFromFaucet = (transaction: FaucetTransaction) => Promise<Hash>;
+type SendFromFaucet = (transaction: FaucetTransaction) => Promise<Hash>;
 
 type SendTransactionSyncSchema = {
   Method: 'eth_sendTransactionSync';

@@ -16,7 +16,7 @@ export type RetryingSender = {
   changedResponses: string[];
 };
 
-export type SenderOptions = {
+type SenderOptions = {
   listUrls(): string[];
   random: SeededRandom;
   signal: AbortSignal;

@@ -3,13 +3,13 @@ import type { Cents, Price, Quantity } from '@common/money';
 const USER_ACCOUNTS = ['available', 'held', 'savings'] as const;
 
 /** The three parts of a user's balance in one asset. */
-export type UserAccount = (typeof USER_ACCOUNTS)[number];
+type UserAccount = (typeof USER_ACCOUNTS)[number];
 
 /**
  * The accounts outside the user's total. They have no balance rows, which writes would contend on.
  * A settlement moves between `receivable` and `treasury`: toward `treasury` when the operator collects.
  */
-export type CounterAccount =
+type CounterAccount =
   | 'external'
   | 'desk'
   | 'cardNetwork'

@@ -13,11 +13,7 @@ import type { ChainAction } from '@common/signed-actions';
 import type { SignedAction } from '@server/chain/actions/action-types';
 import { accountAbi } from '@server/chain/contract-abis';
 
-export type ContractAuthorization = ContractFunctionArgs<
-  typeof accountAbi,
-  'nonpayable',
-  'addPasskey'
->[2];
+type ContractAuthorization = ContractFunctionArgs<typeof accountAbi, 'nonpayable', 'addPasskey'>[2];
 
 export type ActionCall = {
   kind: 'action';

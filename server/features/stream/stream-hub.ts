@@ -7,7 +7,7 @@ import type { Session } from '@server/features/accounts/sessions.service';
 export const TRY_AGAIN_LATER_CODE = 1013;
 
 export const MAX_STREAMS_PER_USER = 20;
-export const MAX_BACKLOG_BYTES = 256 * 1024;
+const MAX_BACKLOG_BYTES = 256 * 1024;
 
 type Subscriber = { socket: WebSocket; session: Session };
 
