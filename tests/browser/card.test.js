@@ -115,6 +115,21 @@ test('the card stays frozen until a passkey confirms the unfreeze', async () => 
   await waitForCardStatus(page, 'Active');
 });
 
+test('a freeze whose response was lost does not disable the next freeze', async () => {
+  const { user, terminal } = await createCardholder(stack);
+  const { page, network } = await openCardTab(user);
+  await waitForCardStatus(page, 'Active');
+  await network.dropNextResponse('/card', 'PATCH');
+  await page.getByRole('switch', { checked: false }).click();
+  await waitForCardStatus(page, 'Frozen');
+  await updateCard(user, { frozen: false });
+
+  await page.getByRole('switch', { checked: false }).click();
+
+  await waitForCardStatus(page, 'Frozen');
+  assert.deepEqual(await terminal.authorize({ ref: 'a', usd: '10' }), createDecline('frozen'));
+});
+
 test('acceptance 7: a daily limit of 100 approves 80 and declines 30, and Activity says why', async () => {
   const { user, terminal } = await createCardholder(stack, { usd: '500' });
   const { page } = await openCardTab(user);

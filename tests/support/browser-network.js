@@ -59,10 +59,14 @@ export async function controlNetwork(page) {
       await setStreamBlocked(isDown);
     },
 
-    /** Lets the server handle the next request to `path`, and drops its response. */
-    async dropNextResponse(path) {
-      const dropResponse = (route) => route.fetch().then(() => route.abort());
-      await page.route(path, dropResponse, { times: 1 });
+    /** Lets the server handle the next request to `path`, with `method` if given, and drops its response. */
+    async dropNextResponse(path, method) {
+      let isDropped = false;
+      await page.route(path, (route) => {
+        if (isDropped || (method && route.request().method() !== method)) return route.fallback();
+        isDropped = true;
+        return route.fetch().then(() => route.abort());
+      });
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Card } from '@/components/card';
 import { IconDisc } from '@/components/icon-disc';
@@ -19,6 +19,13 @@ export function FreezeControl({ card }: { card: IssuedCard }): ReactNode {
   const flow = useCardChange();
   const isOffline = useIsOffline();
   const { formatDateTime } = useDateFormatter();
+  const [wasFrozen, setWasFrozen] = useState(card.frozenByUser);
+
+  // After a change of state, a reused idempotency key would replay its response and apply nothing.
+  if (wasFrozen !== card.frozenByUser) {
+    setWasFrozen(card.frozenByUser);
+    flow.reset();
+  }
 
   function setFrozen(isFrozen: boolean): void {
     void flow.submit(
