@@ -29,9 +29,12 @@ function splitTokens(text: string): string[] {
   const normalized = text
     .normalize('NFKC')
     .toLowerCase()
+    .trim()
+    .replace(/^(\d{2})(\d{2})((?:19|20)\d{2})$/, '$1 $2 $3') // 14031990
+    .replace(/^(\d{4})(\d{2})(\d{2})$/, '$1 $2 $3') // 19900314
     .replace(/(\d)(st|nd|rd|th)\b/g, '$1')
     .replace(/\bof\b/, '');
-  return normalized.match(/\d+|[a-z]+/g) ?? [];
+  return normalized.match(/\d+|\p{Ll}+/gu) ?? [];
 }
 
 /** Accepts a number, or at least 3 letters of an English name. Returns 0 for any other `token`. */
@@ -39,6 +42,10 @@ function parseMonth(token: string): number {
   if (/^\d{1,2}$/.test(token)) return Number(token);
   if (token.length < 3) return 0;
   return MONTH_NAMES.findIndex((name) => name.toLowerCase().startsWith(token)) + 1;
+}
+
+function isUnknownMonthName(token: string): boolean {
+  return /\D/.test(token) && parseMonth(token) === 0;
 }
 
 function isCalendarDate({ year, month, day }: DateParts): boolean {
@@ -64,6 +71,10 @@ export function parseBirthDate(text: string): ParsedBirthDate {
   if (!yearToken) return { error: 'Write the year with 4 digits, such as 14 March 1990.' };
   const year = Number(yearToken);
   if (year < EARLIEST_YEAR) return { error: `Enter a year from ${EARLIEST_YEAR} on.` };
+
+  if ([first, second].some(isUnknownMonthName)) {
+    return { error: 'Check the month. Spell it in English, such as 14 March 1990.' };
+  }
 
   const candidates =
     yearToken === first

@@ -49,7 +49,7 @@ export const emptySchema = z.object({});
 /** One line of free text. Control characters and lone surrogates are refused: PostgreSQL cannot store them all. */
 export function createTextSchema(maxLength: number, emptyMessage: string): z.ZodString {
   return z
-    .string()
+    .string(emptyMessage)
     .trim()
     .min(1, emptyMessage)
     .max(maxLength, `Use at most ${maxLength} characters.`)

@@ -26,9 +26,7 @@ const countrySchema = z
   .refine(isCountryCode, { error: COUNTRY_MESSAGE, abort: true });
 
 const detailsInputSchema = z.object({
-  fullName: z
-    .string(NAME_MESSAGE)
-    .pipe(createTextSchema(200, NAME_MESSAGE).regex(/\p{L}/u, NAME_MESSAGE)),
+  fullName: createTextSchema(200, NAME_MESSAGE).regex(/\p{L}/u, NAME_MESSAGE),
   birthDate: birthDateSchema,
   country: countrySchema,
 });

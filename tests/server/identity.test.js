@@ -133,8 +133,13 @@ test('a photo over 10 MB is refused', async () => {
   );
 });
 
+test('a photo from a 50-megapixel camera is accepted', async () => {
+  const selfie = new Blob([await createImage(8160, 6144).jpeg().toBuffer()]);
+  assert.equal((await submitIdentity(await signUpUser(stack), { selfie })).status, 'pending');
+});
+
 test('a photo over the pixel limit is refused', async () => {
-  const selfie = new Blob([await createImage(10_000, 5001).jpeg().toBuffer()]);
+  const selfie = new Blob([await createImage(10_000, 5100).jpeg().toBuffer()]);
   await assertRefused({ selfie }, { code: 'too_large', field: 'selfie', message: /50 megapixels/ });
 });
 

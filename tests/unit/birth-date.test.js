@@ -15,6 +15,9 @@ const SPELLINGS = [
   'Mar 14, 1990',
   '14.03.1990',
   '3/14/1990',
+  '14031990',
+  '03141990',
+  '19900314',
   '  14  03  1990 ',
 ];
 
@@ -32,7 +35,9 @@ const ERRORS_BY_TEXT = {
   '14/03/1890': /1900/,
   '29 Feb 1990': /does not exist/,
   '13/13/1990': /does not exist/,
-  '14 Ma 1990': /does not exist/,
+  '14 Marhc 1990': /Spell it in English/,
+  '14 März 1990': /Spell it in English/,
+  '01021990': /could be 1 February 1990 or 2 January 1990/,
   '1990-14-03': /does not exist/,
   '01/02/1990': /could be 1 February 1990 or 2 January 1990/,
 };

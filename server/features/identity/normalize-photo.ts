@@ -25,7 +25,8 @@ export async function normalizePhoto(photo: Blob, field: PhotoKind): Promise<Buf
   // sharp's own pixel limit is off because its error is indistinguishable from a decoding error.
   const image = sharp(bytes, { autoOrient: true, limitInputPixels: false });
   const { width, height } = await image.metadata().catch(refuseUndecodable);
-  if (width * height > MAX_MEGAPIXELS * 1_000_000) {
+  // Rounded down, because a 50-megapixel camera saves 8160 × 6144 pixels, which is 50.1.
+  if (Math.floor((width * height) / 1_000_000) > MAX_MEGAPIXELS) {
     throw new ApiError('too_large', `Use a photo of at most ${MAX_MEGAPIXELS} megapixels.`, field);
   }
 

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
-import { useForm, useFormState, type Control } from 'react-hook-form';
+import { useForm, useFormState, type Control, type UseFormSetFocus } from 'react-hook-form';
 
 import { buildQueryOptions } from '@/hooks/use-api-query';
 import { useAsyncTask, type AsyncTask } from '@/hooks/use-async-task';
@@ -28,6 +28,7 @@ type VerificationDraft = {
   step: Step;
   setStep(step: Step): void;
   control: Control<PersonalDetails>;
+  setFocus: UseFormSetFocus<PersonalDetails>;
   /** Opens the next step if the details are valid. */
   confirmDetails(): void;
   photoFields: Record<PhotoKind, PhotoField>;
@@ -87,6 +88,7 @@ export function useVerificationDraft(verification: Verification): VerificationDr
     step,
     setStep,
     control: form.control,
+    setFocus: form.setFocus,
     confirmDetails: form.handleSubmit(() => setStep('documentPhoto')),
     photoFields,
     setPhotoField,

@@ -1,6 +1,6 @@
-import { useRef, type ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import { Platform, type TextInput } from 'react-native';
+import type { ReactNode } from 'react';
+import { Controller, useController, type Control, type UseFormSetFocus } from 'react-hook-form';
+import { Platform } from 'react-native';
 
 import { Button } from '@/components/button';
 import { DropdownField } from '@/components/dropdown-field';
@@ -10,38 +10,52 @@ import { listCountries } from '@common/countries';
 
 import { StepLayout } from './step-layout';
 
-type DetailsStepProps = { control: Control<PersonalDetails>; onContinue(): void };
+type DetailsStepProps = {
+  control: Control<PersonalDetails>;
+  setFocus: UseFormSetFocus<PersonalDetails>;
+  onContinue(): void;
+};
 
-export function DetailsStep({ control, onContinue }: DetailsStepProps): ReactNode {
-  const fullName = useController({ control, name: 'fullName' });
-  const birthDate = useController({ control, name: 'birthDate' });
+export function DetailsStep({ control, setFocus, onContinue }: DetailsStepProps): ReactNode {
   const country = useController({ control, name: 'country' });
-  const birthDateRef = useRef<TextInput>(null);
   return (
     <StepLayout step="details" footer={<Button label="Continue" onPress={onContinue} />}>
-      <TextField
-        label="Full name"
-        hint="As it appears on your ID, in any alphabet."
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        value={fullName.field.value}
-        error={fullName.fieldState.error?.message}
-        onChangeText={fullName.field.onChange}
-        onSubmitEditing={() => birthDateRef.current?.focus()}
+      <Controller
+        control={control}
+        name="fullName"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label="Full name"
+            hint="As it appears on your ID, in any alphabet."
+            autoComplete="name"
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => setFocus('birthDate')}
+          />
+        )}
       />
-      <TextField
-        ref={birthDateRef}
-        label="Date of birth"
-        hint="For example, 14 March 1990."
-        autoComplete={Platform.select({ native: 'birthdate-full' })}
-        autoCorrect={false}
-        enterKeyHint="done"
-        value={birthDate.field.value}
-        error={birthDate.fieldState.error?.message}
-        onChangeText={birthDate.field.onChange}
+      <Controller
+        control={control}
+        name="birthDate"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label="Date of birth"
+            hint="For example, 14 March 1990."
+            autoComplete={Platform.select({ native: 'birthdate-full' })}
+            autoCorrect={false}
+            enterKeyHint="done"
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+          />
+        )}
       />
       <DropdownField
         label="Country"

@@ -15,7 +15,11 @@ export function VerificationForm({ verification }: { verification: Verification 
   return (
     <>
       {step === 'details' && (
-        <DetailsStep control={draft.control} onContinue={draft.confirmDetails} />
+        <DetailsStep
+          control={draft.control}
+          setFocus={draft.setFocus}
+          onContinue={draft.confirmDetails}
+        />
       )}
       {step === 'documentPhoto' && (
         <PhotoStep
