@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import {
   describePurchases,
+  formatShare,
   summarizeDonut,
   summarizeTrend,
 } from '@/features/insights/describe-insights';
@@ -94,4 +95,8 @@ test('a count of purchases mentions refunds only when there are some', () => {
     { purchaseCount: 0, refundsUsd: '5.00' },
   ].map((spending) => describePurchases(spending, String));
   assert.deepEqual(descriptions, ['1 purchase', '2 purchases · $5.00 refunded', '$5.00 refunded']);
+});
+
+test('a partial share is not rounded to 0% or 100%', () => {
+  assert.deepEqual(['0.40', '99.60', '100.00'].map(formatShare), ['<1%', '>99%', '100%']);
 });

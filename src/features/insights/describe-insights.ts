@@ -20,9 +20,12 @@ export function formatDay(date: LocalDate): string {
   return format(parseISO(date), 'MMM d');
 }
 
-/** 75% or <1% */
+/** 75%, <1% or >99% */
 export function formatShare(sharePct: string): string {
-  return Number(sharePct) < 1 ? '<1%' : formatPercent(sharePct, 0);
+  const share = Number(sharePct);
+  if (share < 1) return '<1%';
+  if (share > 99 && share < 100) return '>99%';
+  return formatPercent(sharePct, 0);
 }
 
 /** 2 purchases · $5.00 refunded */
@@ -36,7 +39,7 @@ export function describePurchases(
   return purchaseCount === 0 ? refunds : `${purchases} · ${refunds}`;
 }
 
-/** What a screen reader says in place of the donut. */
+/** Returns the donut's accessibility label. */
 export function summarizeDonut(categories: Insights['categories']): string {
   const shares = categories
     .filter(({ sharePct }) => getSign(sharePct) > 0)
@@ -44,7 +47,7 @@ export function summarizeDonut(categories: Insights['categories']): string {
   return `Spending by category: ${shares.join(', ')}`;
 }
 
-/** What a screen reader says in place of the trend line. */
+/** Returns the trend line's accessibility label. */
 export function summarizeTrend(
   { range, spentUsd, days }: Insights,
   maskAmount: MaskAmount,

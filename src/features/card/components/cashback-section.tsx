@@ -28,7 +28,7 @@ export function CashbackSection({ cashback }: { cashback: CashbackProgress }): R
         <Divider />
         <View style={styles.progress}>
           <SpendingMeter
-            label="This month"
+            label="Spent this month"
             spentUsd={monthSpendUsd}
             maximumUsd={(targetTier ?? nextMonthTier).minMonthlySpendUsd}
             tone="gain"

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/app-text';
 import { Card, Divider } from '@/components/card';
 import { IconDisc } from '@/components/icon-disc';
 import { ListRow } from '@/components/list-row';
@@ -55,6 +56,9 @@ export function TermsSection({ card }: { card: IssuedCard }): ReactNode {
             spentUsd={card.monthlyUsedUsd}
             maximumUsd={terms.monthlyLimitUsd}
           />
+          <AppText variant="caption" tone="quiet" style={styles.note}>
+            Includes pending purchases. Refunds aren’t deducted.
+          </AppText>
         </View>
         <Divider />
         <ListRow
@@ -82,4 +86,7 @@ export function TermsSection({ card }: { card: IssuedCard }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ meters: { gap: SPACING.xs, paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({
+  meters: { gap: SPACING.xs, paddingBottom: SPACING.md },
+  note: { marginTop: SPACING.xs },
+});

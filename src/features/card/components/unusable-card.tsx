@@ -59,11 +59,12 @@ export function LockedCard({ card }: { card: Card }): ReactNode {
       <CardStatus
         card={card}
         title="Your card is locked"
-        message="Verify your identity to pay straight from your balance and earn cashback on every purchase. It takes a few minutes."
+        message={
+          kycStatus === 'rejected'
+            ? 'We couldn’t verify you last time. See why and try again.'
+            : 'Verify your identity to pay straight from your balance and earn cashback on every purchase. It takes a few minutes.'
+        }
       />
-      {kycStatus === 'rejected' && (
-        <Notice kind="warning" message="We couldn’t verify you last time. You can try again." />
-      )}
       <Button label="Verify to unlock" onPress={openVerification} />
     </>
   );
@@ -104,7 +105,7 @@ export function ClosedCard({ card }: { card: IssuedCard }): ReactNode {
       <CardStatus
         card={card}
         title="This card is closed"
-        message="It was closed when you asked us to delete your data, and can’t pay any more."
+        message="It was closed when you asked us to delete your data. Top up to keep your account and use it again."
       />
       <InsightsLink />
     </>

@@ -10,6 +10,7 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { Skeleton, SkeletonRows } from '@/components/skeleton';
 import { RADII, SPACING } from '@/constants/theme';
 import { useApiQuery } from '@/hooks/use-api-query';
+import { useIsOffline } from '@/state/connection-store';
 import type { InsightsRange } from '@common/api/insights.api';
 
 import { formatRange } from '../describe-insights';
@@ -41,10 +42,12 @@ function InsightsSkeleton(): ReactNode {
 
 export function InsightsScreen(): ReactNode {
   const [range, setRange] = useState<InsightsRange>('30d');
+  const isOffline = useIsOffline();
+  // Offline, the previous range's figures would stay under the new range's label.
   const insightsQuery = useApiQuery(
     'GET /insights',
     { query: { range } },
-    { keepsPreviousData: true },
+    { keepsPreviousData: !isOffline },
   );
   const hasSpending = Boolean(insightsQuery.data?.categories.length);
   return (

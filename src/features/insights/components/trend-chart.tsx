@@ -51,11 +51,11 @@ export function TrendChart({ totals, scrubbedIndex, onScrub }: TrendChartProps):
       customGestures={Gesture.Race(...scrubGestures)}
       gestureHandlerConfig={{ touchAction: 'pan-y' }}
     >
-      {({ points, chartBounds: { top, bottom } }) => {
+      {({ points, yScale, chartBounds: { top, bottom } }) => {
         const cursor = scrubbedIndex === undefined ? undefined : points.total[scrubbedIndex];
         return (
           <>
-            <Area points={points.total} y0={bottom} curveType="monotoneX">
+            <Area points={points.total} y0={yScale(0)} curveType="monotoneX">
               <LinearGradient
                 start={vec(0, top)}
                 end={vec(0, bottom)}
