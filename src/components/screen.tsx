@@ -26,7 +26,7 @@ type ScreenProps = {
   children: ReactNode;
 };
 
-export const SCROLL_VIEW_PROPS: ScrollViewProps = {
+export const SCROLL_VIEW_PROPS: Omit<ScrollViewProps, 'style'> = {
   keyboardShouldPersistTaps: 'handled',
   // In a browser, a keyboard can only scroll what it can focus.
   ...Platform.select({ web: { tabIndex: 0 }, default: { keyboardDismissMode: 'on-drag' } }),
