@@ -1,7 +1,12 @@
 import expoPreset from 'jest-expo/jest-preset.js';
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';
-const [, { presets }] = expoPreset.transform[SOURCE_PATTERN];
+const [, babelOptions] = expoPreset.transform[SOURCE_PATTERN];
+// Reanimated is mocked, so its slow Babel plugin is not needed.
+const presets = babelOptions.presets.map((preset) => [
+  preset,
+  { reanimated: false, worklets: false },
+]);
 // Expo's Babel preset leaves `import()` to Metro.
 const plugins = ['@babel/plugin-transform-dynamic-import'];
 
