@@ -9,9 +9,26 @@ import { openAppPage } from './browser-page.js';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// This list replaces Playwright's own, so it repeats those that would use the network.
+const DISABLED_FEATURES = [
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  // Each of these starts an extra renderer for every window.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
+// A test's page closes before optimized code could repay the time to compile it.
+const NO_OPTIMIZER_FLAG =
+  '--js-flags=--no-turbofan --no-maglev --liftoff-only --wasm-lazy-validation';
+
 const CHROMIUM_FLAGS = [
   '--disable-background-networking',
   '--disable-component-update',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
   '--disable-quic',
   '--disable-sync',
   '--no-first-run',
@@ -29,8 +46,11 @@ function findChromium() {
   return executablePath;
 }
 
-export function launchChromium() {
-  return chromium.launch({ executablePath: findChromium(), args: CHROMIUM_FLAGS });
+export function launchChromium(...extraFlags) {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: [...CHROMIUM_FLAGS, ...extraFlags],
+  });
 }
 
 /** Starts Chromium and a stack that serves the production web bundle. Takes the options of `startStack`. */
@@ -49,7 +69,7 @@ export async function startBrowserStack(
     webDirectory,
     environment: { ...environment, PORT: String(port), APP_ORIGIN: `http://localhost:${port}` },
   });
-  const browser = await launchChromium();
+  const browser = await launchChromium(NO_OPTIMIZER_FLAG);
   return {
     stack,
     browser,

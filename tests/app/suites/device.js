@@ -1,9 +1,10 @@
 import { describe, expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File } from 'expo-file-system';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, DeviceEventEmitter, Linking, Modal, Platform } from 'react-native';
 
+import { endSession } from '@/state/session-lifecycle';
 import { getSessionToken, useSessionStore } from '@/state/session-store';
 import { PROFILE, SESSION } from '@dev/fake-server/fixed-account';
 import { PURCHASE } from '@dev/fake-server/fixed-activity';
@@ -175,6 +176,14 @@ describe('Other apps', () => {
     const [uri, { mimeType }] = nativeModules.ExpoSharing.shareAsync.mock.lastCall;
     expect([new File(uri).name, mimeType]).toEqual(['onefold-30d-2026-06-10.csv', 'text/csv']);
     expect(await new File(uri).text()).toContain('What changed,Added,,1500.00');
+  });
+
+  test('the end of a session deletes the exported file', async () => {
+    await renderApp('/changes');
+    await pressButton('Export as CSV');
+    const [uri] = nativeModules.ExpoSharing.shareAsync.mock.lastCall;
+    await act(async () => endSession());
+    expect(new File(uri).exists).toBe(false);
   });
 
   test('Connect wallet opens a payment link, and says so if no app takes it', async () => {
