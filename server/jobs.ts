@@ -13,15 +13,11 @@ type JobHandler = (context: ServerContext, payload: never) => Promise<void>;
 export type JobHandlers = Record<string, JobHandler>;
 
 type JobOptions = {
-  /** Jobs that share a queue name run one at a time. */
-  queueName?: string;
   /** A new job replaces a waiting one with the same key. */
   jobKey?: string;
 };
 
 const WORKER_CONCURRENCY = 4;
-// A serial queue's backlog advances once per poll.
-const POLL_INTERVAL_MS = 100;
 const RESTART_DELAY_MS = 500;
 
 /** Enqueues a job in the caller's transaction, so it exists exactly when the transaction commits. */
@@ -33,8 +29,7 @@ export async function enqueueJob(
 ): Promise<void> {
   await db.execute(sql`
     select graphile_worker.add_job(
-      ${name}, ${JSON.stringify(payload)}::json,
-      queue_name => ${options.queueName ?? null}, job_key => ${options.jobKey ?? null}
+      ${name}, ${JSON.stringify(payload)}::json, job_key => ${options.jobKey ?? null}
     )`);
 }
 
@@ -54,7 +49,6 @@ function createRunner(context: ServerContext, handlers: JobHandlers): Promise<Ru
   return run({
     pgPool: context.database.$client,
     concurrency: WORKER_CONCURRENCY,
-    pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
     // Unbatched, a failure to record a job's outcome is an unhandled rejection, which ends the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
