@@ -1,4 +1,4 @@
-import { useDeferredValue, useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getLazyChart } from '@/chunks/lazy-chart';
@@ -15,8 +15,6 @@ type BalanceHistoryProps = { dashboard: Dashboard; rangeStatus: RangeStatus };
 const BalanceChart = getLazyChart('BalanceChart');
 
 export function BalanceHistory({ dashboard, rangeStatus }: BalanceHistoryProps): ReactNode {
-  // The chart mounts in a second render, so that it does not delay the first paint of the balance.
-  const isChartMounted = useDeferredValue(true, false);
   const isLoading = rangeStatus === 'loading';
 
   // Another range, or the same one after midnight, may not have the selected point.
@@ -25,7 +23,7 @@ export function BalanceHistory({ dashboard, rangeStatus }: BalanceHistoryProps):
   return (
     <>
       <View aria-busy={isLoading} style={[styles.chart, isLoading && styles.loadingChart]}>
-        {isChartMounted && <BalanceChart dashboard={dashboard} />}
+        <BalanceChart dashboard={dashboard} />
       </View>
       <RangeControl shownRange={dashboard.range} status={rangeStatus} />
       {dashboard.points.some((point) => point.estimated) && (

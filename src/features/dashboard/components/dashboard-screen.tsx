@@ -12,7 +12,7 @@ import { BalanceHeadline } from './balance-headline';
 import { BalanceHistory } from './balance-history';
 import { BalanceTiles } from './balance-tiles';
 import { ChangeCard } from './change-card';
-import { DashboardSkeleton } from './dashboard-skeleton';
+import { DashboardBodySkeleton, DashboardSkeleton } from './dashboard-skeleton';
 import { PortfolioSection } from './portfolio-section';
 import { RecentActivity } from './recent-activity';
 import { TopUpPrompt } from './top-up-prompt';
@@ -23,25 +23,36 @@ function isPendingDeposit(activity: Activity): boolean {
   return activity.kind === 'deposit' && activity.status === 'pending';
 }
 
-function DashboardContent({ dashboard, rangeStatus }: DashboardContentProps): ReactNode {
-  const { totalUsd, recentActivity } = dashboard;
-  // The lists start below the viewport, so the first paint does not wait for them.
-  const areListsMounted = useDeferredValue(true, false);
-  const isEmpty = getSign(totalUsd) === 0;
-  const hasHistory = !isEmpty || !recentActivity.every(isPendingDeposit);
+function hasHistory({ totalUsd, recentActivity }: Dashboard): boolean {
+  return getSign(totalUsd) !== 0 || !recentActivity.every(isPendingDeposit);
+}
 
+function DashboardBody({ dashboard, rangeStatus }: DashboardContentProps): ReactNode {
+  const { totalUsd, recentActivity } = dashboard;
   return (
     <>
-      <BalanceHeadline dashboard={dashboard} showsEarned={hasHistory} />
-      {hasHistory && <BalanceHistory dashboard={dashboard} rangeStatus={rangeStatus} />}
-      {isEmpty && <TopUpPrompt hasPendingDeposit={recentActivity.some(isPendingDeposit)} />}
+      {hasHistory(dashboard) && <BalanceHistory dashboard={dashboard} rangeStatus={rangeStatus} />}
+      {getSign(totalUsd) === 0 && (
+        <TopUpPrompt hasPendingDeposit={recentActivity.some(isPendingDeposit)} />
+      )}
       <BalanceTiles dashboard={dashboard} />
-      {hasHistory && <ChangeCard dashboard={dashboard} />}
-      {areListsMounted && (
-        <>
-          <PortfolioSection balances={dashboard} />
-          <RecentActivity activities={recentActivity} />
-        </>
+      {hasHistory(dashboard) && <ChangeCard dashboard={dashboard} />}
+      <PortfolioSection balances={dashboard} />
+      <RecentActivity activities={recentActivity} />
+    </>
+  );
+}
+
+function DashboardContent({ dashboard, rangeStatus }: DashboardContentProps): ReactNode {
+  // The body mounts in a second render, so that the first paint of the balance does not wait for it.
+  const isBodyMounted = useDeferredValue(true, false);
+  return (
+    <>
+      <BalanceHeadline dashboard={dashboard} showsEarned={hasHistory(dashboard)} />
+      {isBodyMounted ? (
+        <DashboardBody dashboard={dashboard} rangeStatus={rangeStatus} />
+      ) : (
+        <DashboardBodySkeleton />
       )}
     </>
   );

@@ -9,10 +9,9 @@ import { HeadlineSkeleton } from './headline-skeleton';
 
 const TILE_COUNT = 4;
 
-export function DashboardSkeleton(): ReactNode {
+export function DashboardBodySkeleton(): ReactNode {
   return (
     <>
-      <HeadlineSkeleton />
       <Skeleton height={CHART_HEIGHT} radius={RADII.card} />
       <Skeleton height={TOUCH_TARGET_SIZE} radius={RADII.pill} />
       <View style={styles.grid}>
@@ -21,6 +20,15 @@ export function DashboardSkeleton(): ReactNode {
         ))}
       </View>
       <Skeleton height={72} radius={RADII.card} />
+    </>
+  );
+}
+
+export function DashboardSkeleton(): ReactNode {
+  return (
+    <>
+      <HeadlineSkeleton />
+      <DashboardBodySkeleton />
     </>
   );
 }
