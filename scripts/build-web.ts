@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -55,7 +56,18 @@ const outputDirectory = path.resolve(process.argv[2] ?? 'dist/web');
 
 console.log('Building the web app…');
 runPackageCommand('setup-skia-web', 'public');
-runPackageCommand('expo', 'export', '-p', 'web', '--source-maps', '--output-dir', outputDirectory);
+// Metro's default leaves one of two cores idle.
+const workerOption = `--max-workers=${availableParallelism()}`;
+runPackageCommand(
+  'expo',
+  'export',
+  '-p',
+  'web',
+  workerOption,
+  '--source-maps',
+  '--output-dir',
+  outputDirectory,
+);
 const blockingPackages = await findBlockingPackages(outputDirectory);
 
 const fileNames = await readdir(outputDirectory, { recursive: true });
