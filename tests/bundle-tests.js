@@ -10,6 +10,7 @@ const OUTPUT_DIRECTORY = '.cache/tests';
 // These load binaries or data files relative to their own directory.
 const UNBUNDLED_PACKAGES = [
   '@axe-core/playwright',
+  'esbuild',
   'graphile-worker',
   'playwright-core',
   'sharp',

@@ -6,7 +6,10 @@ import { subscribeToRecovery } from '@/state/connection-store';
 
 type ChunkState<Exports> = { exports?: Exports; error?: Error; isLoading?: boolean };
 
-type ChunkLoader<Exports> = { loadChunk(): void; useChunk(): ChunkState<Exports> };
+type ChunkLoader<Exports> = {
+  loadChunk(): void;
+  useChunk(isNeeded?: boolean): ChunkState<Exports>;
+};
 
 /**
  * Loads a chunk of the web bundle on demand. Unlike `React.lazy`, it can retry after a failure.
@@ -33,11 +36,12 @@ export function createChunkLoader<Exports>(
     );
   }
 
-  function useChunk(): ChunkState<Exports> {
+  function useChunk(isNeeded = true): ChunkState<Exports> {
     useEffect(() => {
+      if (!isNeeded) return undefined;
       loadChunk();
       return subscribeToRecovery(loadChunk);
-    }, []);
+    }, [isNeeded]);
     return useChunkStore();
   }
 

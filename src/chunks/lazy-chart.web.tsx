@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { createElement, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -19,7 +20,8 @@ const { loadChunk, useChunk } = createChunkLoader(async () => {
 export function getLazyChart<Name extends keyof Charts>(name: Name): Charts[Name] {
   function LazyChart(props: object): ReactNode {
     const styles = useStyles();
-    const { exports: charts, error, isLoading } = useChunk();
+    // A link to another screen also mounts the dashboard beneath it, which needs no chart yet.
+    const { exports: charts, error, isLoading } = useChunk(useIsFocused());
     if (charts) return createElement(charts[name] as ComponentType, props);
     return (
       <View style={styles.placeholder}>
