@@ -37,6 +37,9 @@ export type JournalEntry = {
   settlesLater?: boolean;
 };
 
+/** A hold, a release or a savings move. It leaves the user's total unchanged. */
+export type InternalEntry = JournalEntry & { from: UserAccount; to: UserAccount };
+
 export type ValuedEntry = JournalEntry & { value: Cents };
 
 export function isUserAccount(account: Account): account is UserAccount {

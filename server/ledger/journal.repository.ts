@@ -1,12 +1,15 @@
-import { and, eq, getTableColumns, gte } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, type WithSubquery } from 'drizzle-orm';
 
+import type { Activity } from '@common/api/activity-item';
 import type { Executor } from '@server/database/client';
 import { bindParameter, bindRow, definePreparedQuery } from '@server/database/prepared-query';
 
+import { defineActivityWrite } from './activity.repository';
 import type { Balance } from './balance';
 import type { ValuedEntry } from './journal-entry';
 import { balances, journal } from './ledger.schema';
 import type { SummarizedEntry } from './period-summary';
+import type { UserTransaction } from './user-transaction';
 
 export type PostedEntry = SummarizedEntry & { postedAt: Date };
 
@@ -30,18 +33,24 @@ const entriesSinceQuery = definePreparedQuery((db) => {
     .prepare('entries_since');
 });
 
+function buildBalanceWrite(db: Executor): WithSubquery {
+  const row = bindRow(balances);
+  return db.$with('balance').as(
+    db
+      .insert(balances)
+      .values(row)
+      .onConflictDoUpdate({ target: [balances.userId, balances.symbol], set: row }),
+  );
+}
+
 const appendEntryQuery = definePreparedQuery((db) =>
-  db
-    .with(
-      db
-        .$with('entry')
-        .as(db.insert(journal).values(bindRow(journal)).returning({ id: journal.id })),
-    )
-    .insert(balances)
-    .values(bindRow(balances))
-    .onConflictDoUpdate({ target: [balances.userId, balances.symbol], set: bindRow(balances) })
-    .prepare('append_entry'),
+  db.with(buildBalanceWrite(db)).insert(journal).values(bindRow(journal)).prepare('append_entry'),
 );
+
+const writeEntryWithActivity = defineActivityWrite('append_entry_with_activity', (db) => [
+  buildBalanceWrite(db),
+  db.$with('entry').as(db.insert(journal).values(bindRow(journal))),
+]);
 
 export async function listBalances(db: Executor, userId: string): Promise<Map<string, Balance>> {
   const rows = await balancesQuery(db).execute({ userId });
@@ -57,20 +66,21 @@ export function listEntriesSince(
   return entriesSinceQuery(db).execute({ userId, since });
 }
 
-/** Appends `entry` and stores the `balance` that results from it, in one statement. */
+/** Appends `entry`, and stores the resulting `balance` and any `activity`, in one statement. */
 export async function appendEntry(
-  db: Executor,
-  userId: string,
-  postedAt: Date,
+  transaction: UserTransaction,
   entry: ValuedEntry,
   balance: Balance,
+  activity?: Activity,
 ): Promise<void> {
-  await appendEntryQuery(db).execute({
+  const parameters = {
     ...entry,
     ...balance,
-    userId,
-    postedAt,
+    userId: transaction.user.id,
+    postedAt: transaction.now,
     unitCost: entry.unitCost ?? null,
     settlesLater: entry.settlesLater ?? false,
-  });
+  };
+  if (activity) await writeEntryWithActivity(transaction, activity, parameters);
+  else await appendEntryQuery(transaction.db).execute(parameters);
 }

@@ -1,14 +1,24 @@
+import type { Activity } from '@common/api/activity-item';
 import { getAsset } from '@server/catalogue';
 
 import { applyEntryToBalance, valueEntry } from './balance';
-import { getDirection, type JournalEntry, type ValuedEntry } from './journal-entry';
+import {
+  getDirection,
+  type InternalEntry,
+  type JournalEntry,
+  type ValuedEntry,
+} from './journal-entry';
 import { appendEntry } from './journal.repository';
 import { applyEntryToPeriod, openPeriod } from './period-summary';
 import { findLatestSnapshot, saveSnapshot } from './snapshots.repository';
 import { getBalance, type UserTransaction } from './user-transaction';
 
-async function postEntry(transaction: UserTransaction, entry: JournalEntry): Promise<ValuedEntry> {
-  const { context, db, user, now, balances } = transaction;
+async function postEntry(
+  transaction: UserTransaction,
+  entry: JournalEntry,
+  activity?: Activity,
+): Promise<ValuedEntry> {
+  const { context, balances } = transaction;
   const balance = getBalance(transaction, entry.symbol);
   const valuedEntry = valueEntry(balance, entry);
   const updatedBalance = applyEntryToBalance(
@@ -16,7 +26,7 @@ async function postEntry(transaction: UserTransaction, entry: JournalEntry): Pro
     valuedEntry,
     getAsset(context.catalogue, entry.symbol).decimals,
   );
-  await appendEntry(db, user.id, now, valuedEntry, updatedBalance);
+  await appendEntry(transaction, valuedEntry, updatedBalance, activity);
   balances.set(entry.symbol, updatedBalance);
   return valuedEntry;
 }
@@ -34,8 +44,8 @@ async function updateOpenSnapshot(
 }
 
 /**
- * The only function that changes a balance. It skips entries of zero, such as a waived fee, and
- * leaves the check for sufficient funds to the caller, because a card clearing may overdraw.
+ * Changes balances. It skips entries of zero, such as a waived fee, and leaves
+ * the check for sufficient funds to the caller, because a card clearing may overdraw.
  */
 export async function postEntries(
   transaction: UserTransaction,
@@ -48,4 +58,14 @@ export async function postEntries(
   if (postedEntries.some((entry) => getDirection(entry) !== 0n)) {
     await updateOpenSnapshot(transaction, postedEntries);
   }
+}
+
+/** Posts a move between the user's own accounts and saves its activity item, in one round trip. */
+export async function postInternalMove<Item extends Activity>(
+  transaction: UserTransaction,
+  entry: InternalEntry,
+  activity: Item,
+): Promise<Item> {
+  await postEntry(transaction, entry, activity);
+  return activity;
 }

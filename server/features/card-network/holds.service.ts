@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { getAbsolute } from '@common/decimal';
 import { CASH_SYMBOL, convertCentsToCash } from '@common/money';
 import type { ServerContext } from '@server/context';
-import { saveActivity } from '@server/ledger/activity.repository';
-import { postEntries } from '@server/ledger/post-entries';
+import type { InternalEntry } from '@server/ledger/journal-entry';
+import { postEntries, postInternalMove } from '@server/ledger/post-entries';
 import { withUserLock } from '@server/ledger/user-lock';
 import type { UserTransaction } from '@server/ledger/user-transaction';
 import { runIndependently } from '@server/run-independently';
@@ -30,22 +30,18 @@ export function getHoldItem({ holdActivityId, heldSince }: Purchase, now: Date):
   return { id: holdActivityId ?? randomUUID(), createdAt: heldSince ?? now };
 }
 
-/** Posts the change in the held amount. Returns `after` with the hold's start and item updated. */
-export async function postHoldChange(
-  transaction: UserTransaction,
-  { before, after }: PurchaseChange,
-  item: HoldItem,
-): Promise<Purchase> {
+function buildHoldEntry({ before, after }: PurchaseChange, item: HoldItem): InternalEntry {
   const increase = getHeldAmount(after) - getHeldAmount(before);
-  await postEntries(transaction, [
-    {
-      referenceId: item.id,
-      symbol: CASH_SYMBOL,
-      from: increase > 0n ? 'available' : 'held',
-      to: increase > 0n ? 'held' : 'available',
-      quantity: convertCentsToCash(getAbsolute(increase)),
-    },
-  ]);
+  return {
+    referenceId: item.id,
+    symbol: CASH_SYMBOL,
+    from: increase > 0n ? 'available' : 'held',
+    to: increase > 0n ? 'held' : 'available',
+    quantity: convertCentsToCash(getAbsolute(increase)),
+  };
+}
+
+function attachHoldItem(transaction: UserTransaction, after: Purchase, item: HoldItem): Purchase {
   if (getHeldAmount(after) === 0n) return { ...after, heldSince: null, holdActivityId: null };
   return {
     ...after,
@@ -53,6 +49,16 @@ export async function postHoldChange(
     holdActivityId: item.id,
     limitDate: after.limitDate ?? transaction.user.openDate,
   };
+}
+
+/** Posts the change in the held amount. Returns `after` with the hold's start and item updated. */
+export async function postHoldChange(
+  transaction: UserTransaction,
+  change: PurchaseChange,
+  item: HoldItem,
+): Promise<Purchase> {
+  await postEntries(transaction, [buildHoldEntry(change, item)]);
+  return attachHoldItem(transaction, change.after, item);
 }
 
 /** Places, resizes or releases the purchase's hold, in the ledger and in Activity. */
@@ -66,9 +72,9 @@ export async function updateHold(
   if (heldAfter === heldBefore) return after;
 
   const item = getHoldItem(before, transaction.now);
-  const purchase = await postHoldChange(transaction, change, item);
+  const purchase = attachHoldItem(transaction, after, item);
   const isReleased = heldAfter === 0n;
-  await saveActivity(transaction, {
+  await postInternalMove(transaction, buildHoldEntry(change, item), {
     ...describePayment(purchase, isReleased ? heldBefore : heldAfter),
     id: item.id,
     kind: 'purchase',

@@ -13,9 +13,8 @@ import {
   type Cents,
 } from '@common/money';
 import type { ServerContext } from '@server/context';
-import { saveActivity } from '@server/ledger/activity.repository';
 import { closeEndedDays } from '@server/ledger/day-close';
-import { postEntries } from '@server/ledger/post-entries';
+import { postInternalMove } from '@server/ledger/post-entries';
 import { withUserLock } from '@server/ledger/user-lock';
 import {
   getBalance,
@@ -44,15 +43,13 @@ async function postMove(
   amount: Cents,
 ): Promise<SavingsMove> {
   const id = randomUUID();
-  await postEntries(transaction, [
-    {
-      referenceId: id,
-      symbol: CASH_SYMBOL,
-      ...MOVE_ACCOUNTS[direction],
-      quantity: convertCentsToCash(amount),
-    },
-  ]);
-  return saveActivity(transaction, {
+  const entry = {
+    referenceId: id,
+    symbol: CASH_SYMBOL,
+    ...MOVE_ACCOUNTS[direction],
+    quantity: convertCentsToCash(amount),
+  };
+  return postInternalMove(transaction, entry, {
     id,
     kind: 'savingsMove',
     direction,
