@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 5;
+// The pause grows by a millisecond with each attempt, so a long wait leaves the CPU to others.
+const MAX_POLL_INTERVAL_MS = 50;
 
 /** Polls `getValue` until it returns a truthy value. `description` names that condition in the timeout error. */
 export async function waitUntil<Value>(
@@ -9,10 +10,10 @@ export async function waitUntil<Value>(
   timeoutMs = 60_000,
 ): Promise<Value> {
   const deadline = Date.now() + timeoutMs;
-  while (Date.now() < deadline) {
+  for (let attempt = 1; Date.now() < deadline; attempt += 1) {
     const value = await getValue();
     if (value) return value;
-    await sleep(POLL_INTERVAL_MS);
+    await sleep(Math.min(attempt, MAX_POLL_INTERVAL_MS));
   }
   throw new Error(`Timed out after ${timeoutMs} ms waiting until ${description}`);
 }
