@@ -13,8 +13,8 @@ import { HOME_MERCHANTS, TRIP_MERCHANTS } from './demo-merchants';
 
 export type TimedStep = Step & { at: string };
 
-/** Returns the instant at `hour` on the story's day `dayIndex`. The last day is today. */
-type GetStoryTime = (dayIndex: number, hour: number) => Date;
+/** Returns the instant at `hour` on the scenario's day `dayIndex`. The last day is today. */
+type GetScenarioTime = (dayIndex: number, hour: number) => Date;
 
 const DAY_COUNT = 120;
 const DAY_INDEXES = Array.from({ length: DAY_COUNT }, (_value, index) => index + 1);
@@ -50,7 +50,7 @@ function convertToEuros(payment: Payment): Payment {
   return { ...payment, originalAmount, originalCurrency: 'EUR' };
 }
 
-function buildDailyPurchaseSteps(getTime: GetStoryTime): TimedStep[] {
+function buildDailyPurchaseSteps(getTime: GetScenarioTime): TimedStep[] {
   const random = createSeededRandom('demo');
   return DAY_INDEXES.flatMap((dayIndex) => {
     const isOnTrip = dayIndex >= TRIP_DAYS.first && dayIndex <= TRIP_DAYS.last;
@@ -65,14 +65,14 @@ function buildDailyPurchaseSteps(getTime: GetStoryTime): TimedStep[] {
   });
 }
 
-function buildPayDaySteps(getTime: GetStoryTime): TimedStep[] {
+function buildPayDaySteps(getTime: GetScenarioTime): TimedStep[] {
   return DAY_INDEXES.filter((dayIndex) => dayIndex % PAY_PERIOD_DAYS === 0).flatMap((dayIndex) => [
     scheduleStep(getTime(dayIndex, 9), { do: 'deposit', symbol: 'USDC', qty: '1150' }),
     scheduleStep(getTime(dayIndex, 18), { do: 'save', usd: '250' }),
   ]);
 }
 
-function buildTradeSteps(getTime: GetStoryTime): TimedStep[] {
+function buildTradeSteps(getTime: GetScenarioTime): TimedStep[] {
   return TRADES.flatMap(({ dayIndex, ...trade }) => {
     const time = addMinutes(getNextMarketOpen('stock', getTime(dayIndex, 0)), 47);
     const usd = { [trade.symbol]: getSimulatedPrice(trade.symbol, time) };
@@ -80,7 +80,7 @@ function buildTradeSteps(getTime: GetStoryTime): TimedStep[] {
   });
 }
 
-function buildOneOffSteps(getTime: GetStoryTime, now: Date): TimedStep[] {
+function buildOneOffSteps(getTime: GetScenarioTime, now: Date): TimedStep[] {
   const jacket = { ref: 'jacket', merchant: 'Northfield Outfitters', mcc: '5651', usd: '189.00' };
   const hotel = { ref: 'hotel', merchant: 'Casa das Laranjeiras', mcc: '7011', usd: '742.60' };
   return [
@@ -121,7 +121,7 @@ function buildOneOffSteps(getTime: GetStoryTime, now: Date): TimedStep[] {
 /** Returns 120 days of one user's life up to `now`, in time order. */
 export function buildDemoSteps(timeZone: string, now: Date): TimedStep[] {
   const firstDate = addLocalDays(getLocalDate(now, timeZone), -DAY_COUNT);
-  const getTime: GetStoryTime = (dayIndex, hour) =>
+  const getTime: GetScenarioTime = (dayIndex, hour) =>
     addHours(getDayStart(addLocalDays(firstDate, dayIndex), timeZone), hour);
   return [
     ...buildOneOffSteps(getTime, now),

@@ -7,13 +7,17 @@ import { AppText } from './app-text';
 
 type ExactQuantityTextProps = { quantity: string; symbol: string };
 
+// One or two small digits would read as a subscript.
+const MAX_FULL_SIZE_DIGIT_COUNT = 2;
+
 /** Every digit of a quantity that the user signs. The digits that lists leave out are smaller. */
 export function ExactQuantityText({ quantity, symbol }: ExactQuantityTextProps): ReactNode {
   const { leadingDigits, trailingDigits } = splitExactQuantity(quantity);
+  const isLong = trailingDigits.length > MAX_FULL_SIZE_DIGIT_COUNT;
   return (
     <AppText variant="strong" align="right" isTabular selectable style={styles.text}>
       {leadingDigits}
-      <AppText variant="micro" tone="quiet">
+      <AppText variant={isLong ? 'micro' : 'strong'} tone={isLong ? 'quiet' : 'ink'}>
         {trailingDigits}
       </AppText>
       {` ${symbol}`}

@@ -13,6 +13,7 @@ import { signInUser } from '@dev/client/api-user';
 import { updateCard } from '@dev/client/card-actions';
 import { publishPrices } from '@dev/client/price-actions';
 import { placeOrder } from '@dev/client/trading-actions';
+import { moveSavings } from '@dev/client/savings-actions';
 import { depositAsset } from '@dev/client/transfer-actions';
 import { createScratchDatabase } from '@dev/stack/databases';
 import { startStack } from '@dev/stack/stack';
@@ -31,7 +32,6 @@ import {
   getAccountAddress,
   getBalances,
   getLatestTransfer,
-  moveIntoSavings,
   runServerStep,
 } from '../support/transfers.js';
 
@@ -70,7 +70,7 @@ test('with the server stopped a passkey takes everything out, and a restart book
     async (first) => {
       await publishPrices(first, { ETH: '2000' });
       const saver = await createFundedUser(first, { USDC: '100', ETH: '0.5' });
-      await moveIntoSavings(saver, '60');
+      await moveSavings(saver, 'in', '60');
       return saver;
     },
   );
@@ -107,7 +107,7 @@ test('with the server stopped a passkey takes everything out, and a restart book
 
 test('an exit comes out of Spendable and then Savings', async () => {
   const user = await createFundedUser(stack, { USDC: '100' });
-  await moveIntoSavings(user, '60');
+  await moveSavings(user, 'in', '60');
   await executeDirectAction(stack, user, buildExit('USDC', 55_000_000n));
   assertFields(await getBalances(user), { spendableUsd: '0.00', savingsUsd: '45.00' });
 });

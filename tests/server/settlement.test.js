@@ -6,6 +6,7 @@ import { describe, test } from 'node:test';
 
 import { updateCard } from '@dev/client/card-actions';
 import { publishPrices } from '@dev/client/price-actions';
+import { moveSavings } from '@dev/client/savings-actions';
 import { depositAsset, requestWithdrawal } from '@dev/client/transfer-actions';
 
 import { assertFields } from '../support/assert-fields.js';
@@ -20,7 +21,6 @@ import {
   listTransfers,
   listUserFindings,
   MANUAL_CHAIN_STEPS,
-  moveIntoSavings,
   runServerStep,
 } from '../support/transfers.js';
 
@@ -54,7 +54,7 @@ describe('settlement', () => {
 
   test('pays interest into the account, and the payment is not a deposit', async () => {
     const user = await createFundedUser(stack, { USDC: '1000' });
-    await moveIntoSavings(user, '1000');
+    await moveSavings(user, 'in', '1000');
     await stack.advanceTime(addDays(stack.clock.now(), 1));
     assert.equal(await readAccountBalance(user), '1000.1');
     assert.deepEqual(

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 
 import { signUpUser } from '@dev/client/api-user';
 import { collectChainHandlers } from '@server/chain/chain-feature';
@@ -40,13 +39,6 @@ export async function listTransfers(user) {
 
 export async function getLatestTransfer(user) {
   return (await listTransfers(user))[0];
-}
-
-export function moveIntoSavings(user, amountUsd) {
-  return user.sendRequest('POST /savings/in', {
-    body: { amountUsd },
-    idempotencyKey: randomUUID(),
-  });
 }
 
 export async function listUserFindings(stack, user) {

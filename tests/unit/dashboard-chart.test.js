@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { findExtremes, getAxisLabels } from '@/features/dashboard/chart/describe-chart';
 import { addFlowSteps, listVertices } from '@/features/dashboard/chart/flow-steps';
 import { listMarkers } from '@/features/dashboard/chart/markers';
-import { LABEL_GAP, placeLabel } from '@/features/dashboard/chart/place-label';
+import { LABEL_GAP, positionLabel } from '@/features/dashboard/chart/position-label';
 import {
   findNearestIndex,
   projectPoints,
@@ -161,7 +161,7 @@ test('the high and low labels stay inside the plot and cross neither line', () =
     );
     const plotPoints = projectPoints(points, FRAME);
     const anchor = plotPoints[findExtremes(points)[side === 'above' ? 'highIndex' : 'lowIndex']];
-    const { left, top } = placeLabel({ anchor, side, ...LABEL_SIZE }, plotPoints, FRAME.width);
+    const { left, top } = positionLabel({ anchor, side, ...LABEL_SIZE }, plotPoints, FRAME.width);
     const [right, bottom] = [left + LABEL_SIZE.width, top + LABEL_SIZE.height];
 
     assert.ok(left >= 0 && top >= 0 && right <= FRAME.width && bottom <= FRAME.height);

@@ -43,7 +43,7 @@ test('Max of an 18-decimal token shows six decimals', () => {
 });
 
 test('nothing is available while the user owes money', () => {
-  assert.equal(formatAvailable(USDC, { spendableUsd: '-4.00' }), '$0.00 USDC available');
+  assert.equal(formatAvailable(USDC, { spendableUsd: '-4.00' }), '$0.00 available');
 });
 
 test('the total of a quote keeps every digit', () => {

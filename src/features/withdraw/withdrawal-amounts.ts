@@ -28,7 +28,7 @@ export function sortFundedFirst(assets: Asset[], balances: Balances): Asset[] {
 export function formatAvailable(asset: Asset, balances: Balances): string {
   const quantity = findFunds(asset, balances)?.availableQuantity ?? '0';
   return asset.symbol === CASH_SYMBOL
-    ? `${formatUsd(quantity)} ${CASH_SYMBOL} available`
+    ? `${formatUsd(quantity)} available`
     : `${formatQuantity(quantity, asset.symbol)} available`;
 }
 

@@ -15,7 +15,7 @@ import { ExtremeLabels } from './extreme-labels';
 import { FlowMarker } from './flow-marker';
 import { addFlowSteps, listVertices } from './flow-steps';
 import { listMarkers, MARKER_SIZE } from './markers';
-import { LABEL_GAP } from './place-label';
+import { LABEL_GAP } from './position-label';
 import { projectPoints } from './plot-points';
 import { PointSlider } from './point-slider';
 import { ScrubArea } from './scrub-area';

@@ -11,7 +11,7 @@ import type { HistoryPoint } from '@common/api/dashboard.api';
 import { useHasSelection } from '../point-selection';
 import { findExtremes } from './describe-chart';
 import { listVertices } from './flow-steps';
-import { placeLabel, type LabelSide } from './place-label';
+import { positionLabel, type LabelSide } from './position-label';
 import type { PlotPoint } from './plot-points';
 
 type ExtremeLabelsProps = {
@@ -39,7 +39,7 @@ export function ExtremeLabels({
     if (!point || !anchor) return null;
     const text = `${name} ${maskText(formatUsd(point.totalUsd))}`;
     const width = estimateEmWidth(text) * fontSize;
-    const position = placeLabel(
+    const position = positionLabel(
       { anchor, side, width, height },
       listVertices(plotPoints),
       plotWidth,

@@ -26,7 +26,7 @@ function sampleDashedLine(plotPoints: PlotPoint[], left: number, right: number):
  * Places a label above the highest point or below the lowest, where the balance line cannot be. If
  * the dashed line is there, the label moves outward past it.
  */
-export function placeLabel(
+export function positionLabel(
   { anchor, side, width, height }: Label,
   plotPoints: PlotPoint[],
   plotWidth: number,
