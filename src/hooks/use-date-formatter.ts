@@ -2,7 +2,6 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 
 import { createDateFormatter, type DateFormatter } from '@/format/dates';
-import { resolveTimeZone } from '@/format/time-zone';
 import { getServerTime } from '@/state/server-time';
 import { useSessionStore } from '@/state/session-store';
 
@@ -21,7 +20,7 @@ function getQuarterHourStart(): number {
 
 /** The account's time zone, which can differ from the device's. */
 export function useTimeZone(): string {
-  return resolveTimeZone(useSessionStore(({ session }) => session?.timeZone ?? 'UTC'));
+  return useSessionStore(({ session }) => session?.timeZone ?? 'UTC');
 }
 
 /** The formatter is replaced as time passes, so that a memoized "Today" does not outlast its day. */

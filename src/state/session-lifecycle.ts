@@ -1,3 +1,4 @@
+import { resolveTimeZone } from '@/format/time-zone';
 import type { SessionGrant } from '@common/api/accounts.api';
 
 import { deleteExportedFile } from './exported-file';
@@ -17,7 +18,9 @@ function clearAccountData(): void {
 export function startSession({ token, user }: SessionGrant): void {
   clearAccountData();
   cacheResponse('GET /me', {}, user);
-  useSessionStore.setState({ session: { token, userId: user.id, timeZone: user.timeZone } });
+  useSessionStore.setState({
+    session: { token, userId: user.id, timeZone: resolveTimeZone(user.timeZone) },
+  });
 }
 
 /** Removes the token and all account data from the device. It does not contact the server. */

@@ -4,9 +4,9 @@ import { QueryView } from '@/components/query-view';
 import { Screen } from '@/components/screen';
 import { TabHeader } from '@/components/screen-headers';
 import { getSign } from '@/format/numbers';
-import type { Activity } from '@common/api/activity-item';
 import type { Dashboard } from '@common/api/dashboard.api';
 
+import { hasHistory, isPendingDeposit } from '../empty-account';
 import { useDashboard, type RangeStatus } from '../use-dashboard';
 import { BalanceHeadline } from './balance-headline';
 import { BalanceHistory } from './balance-history';
@@ -18,14 +18,6 @@ import { RecentActivity } from './recent-activity';
 import { TopUpPrompt } from './top-up-prompt';
 
 type DashboardContentProps = { dashboard: Dashboard; rangeStatus: RangeStatus };
-
-function isPendingDeposit(activity: Activity): boolean {
-  return activity.kind === 'deposit' && activity.status === 'pending';
-}
-
-function hasHistory({ totalUsd, recentActivity }: Dashboard): boolean {
-  return getSign(totalUsd) !== 0 || !recentActivity.every(isPendingDeposit);
-}
 
 function DashboardBody({ dashboard, rangeStatus }: DashboardContentProps): ReactNode {
   const { totalUsd, recentActivity } = dashboard;

@@ -1,12 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { SplashScreen } from 'expo-router';
+import { SplashScreen, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 
 import { preloadScreens } from '@/chunks/screen-loader';
 import { ToastHost } from '@/components/toast';
 import { startCrashReports } from '@/features/crash-reports/crash-reports';
+import { DashboardPreview } from '@/features/dashboard/components/dashboard-preview';
 import { WelcomeScreen } from '@/features/welcome/components/welcome-screen';
 import { usePalette } from '@/hooks/use-theme';
 import { queryClient } from '@/state/query-client';
@@ -29,6 +30,8 @@ export function RootLayout(): ReactNode {
   const { canvas } = usePalette();
   const isHydrated = useIsHydrated();
   const token = useSessionStore(({ session }) => session?.token);
+  // At launch the cached balance paints first, and the navigators mount in a second render.
+  const isNavigatorMounted = useDeferredValue(true, usePathname() !== '/');
 
   useEffect(() => {
     void setBackgroundColorAsync(canvas);
@@ -46,7 +49,9 @@ export function RootLayout(): ReactNode {
     <QueryClientProvider client={queryClient}>
       <StatusBar style="auto" />
       <GestureRoot>
-        {token ? <SignedInStack key={token} token={token} /> : <WelcomeScreen />}
+        {token === undefined && <WelcomeScreen />}
+        {token !== undefined &&
+          (isNavigatorMounted ? <SignedInStack key={token} token={token} /> : <DashboardPreview />)}
       </GestureRoot>
       <ToastHost />
     </QueryClientProvider>
