@@ -112,7 +112,11 @@ test('a price tick moves the headline, tiles, change and last point with no requ
   const trader = await createTrader(stack, { usd: '300' });
   await executeOrder(stack, trader, { symbol: 'ETH', side: 'buy', usd: '200' });
   const { page } = await openChart({ user: trader });
-  await page.waitForLoadState('networkidle');
+  // The first tick may come with the stream's opening, which also reads. The second follows that read.
+  await publishPrices(stack, { ETH: '2100' });
+  await waitForTotal(page, '$310.00');
+  await publishPrices(stack, { ETH: '2200' });
+  await waitForTotal(page, '$320.00');
   const requestUrls = [];
   page.on('request', (request) => requestUrls.push(request.url()));
 
